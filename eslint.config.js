@@ -1,0 +1,60 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const prettierConfig = require("eslint-config-prettier/flat");
+
+const TEST_FILES = ["test/**", "e2e/**", "**/*.test.{ts,tsx}", "playwright.config.ts"];
+
+// The `react-native` exports of these names ignore `className`.
+const unstyledComponents = {
+  name: "react-native",
+  importNames: [
+    "ActivityIndicator",
+    "FlatList",
+    "KeyboardAvoidingView",
+    "Pressable",
+    "ScrollView",
+    "Text",
+    "TextInput",
+    "View",
+  ],
+  allowTypeImports: true,
+  message: "Import it from react-native-css/components, which supports className.",
+};
+
+const developmentModules = {
+  regex: "^(@|\\.\\.?)(/\\.\\.)*/(dev|e2e|test)(/|$)",
+  message: "Production code must not import from dev/, e2e/ or test/.",
+};
+
+module.exports = defineConfig([
+  globalIgnores(["server", "**/dist", "**/.expo", "android", "ios", "api/schema.d.ts"]),
+  expoConfig,
+  prettierConfig,
+  {
+    files: ["*.config.js", "dev/*.config.js", "plugins/**"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: [...TEST_FILES, "dev/**"],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        { paths: [unstyledComponents], patterns: [developmentModules] },
+      ],
+    },
+  },
+  {
+    // A Playwright fixture calls `use`, which is not the React hook of that name.
+    files: ["e2e/**"],
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
+]);

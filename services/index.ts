@@ -1,0 +1,3 @@
+export { useServices } from "./context";
+export { getServices } from "./registry";
+export type * from "./types";

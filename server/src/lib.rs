@@ -1,1 +1,4 @@
-
+pub mod blt;
+pub mod recount;
+pub mod tally;
+pub mod text_file;

@@ -1,0 +1,42 @@
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { api, readData } from "./client";
+import type { Election, Schemas } from "./types";
+
+export type Segment = Schemas["Segment"];
+
+export const electionKeys = {
+  all: ["elections"],
+  lists: ["elections", "list"],
+  list: (segment: Segment) => ["elections", "list", segment] as const,
+  detail: (id: string) => ["elections", "detail", id] as const,
+};
+
+export function useElections(
+  segment: Segment,
+): UseInfiniteQueryResult<InfiniteData<Schemas["ElectionPage"]>> {
+  return useInfiniteQuery({
+    queryKey: electionKeys.list(segment),
+    queryFn: ({ pageParam }) =>
+      readData(api.GET("/elections", { params: { query: { segment, cursor: pageParam } } })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+function fetchElection(id: string): Promise<Election> {
+  return readData(api.GET("/elections/{id}", { params: { path: { id } } }));
+}
+
+export function useElection(id: string): UseQueryResult<Election> {
+  return useQuery(
+    queryOptions({ queryKey: electionKeys.detail(id), queryFn: () => fetchElection(id) }),
+  );
+}

@@ -1,0 +1,16 @@
+import { eraseEndedDrafts, useBallotDraftStore } from "@/store/ballot-drafts";
+import { useSessionStore } from "@/store/session";
+import { useSettingsStore } from "@/store/settings";
+
+import { restoreCache } from "./cache-persistence";
+
+/** Loads what the previous launch stored. No store may be read or written before this resolves. */
+export async function restoreState(): Promise<void> {
+  await Promise.all([
+    useSessionStore.persist.rehydrate(),
+    useSettingsStore.persist.rehydrate(),
+    useBallotDraftStore.persist.rehydrate(),
+  ]);
+  eraseEndedDrafts(Date.now());
+  await restoreCache();
+}

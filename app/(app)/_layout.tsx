@@ -1,0 +1,16 @@
+import { Redirect, Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useAccess } from "@/hooks/use-access";
+import { usePendingLink } from "@/hooks/use-pending-link";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function SignedInLayout(): ReactElement {
+  const access = useAccess();
+  usePendingLink(access === "granted");
+
+  if (access === "signedOut") return <Redirect href="/sign-in" />;
+  if (access === "needsProfile") return <Redirect href="/profile-setup" />;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,46 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import * as SystemUI from "expo-system-ui";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { queryClient } from "@/api/query-client";
+import { ThemeScope } from "@/components/ui/theme-scope";
+import { ToastHost } from "@/components/ui/toast";
+import { useActiveColorScheme, useColors } from "@/hooks/use-colors";
+import { useServices } from "@/services";
+import { useSettingsStore } from "@/store/settings";
+
+export function AppProviders({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  const services = useServices();
+  const theme = useSettingsStore((settings) => settings.theme);
+  const isDark = useActiveColorScheme() === "dark";
+  const { background, surface, separator, foreground } = useColors();
+
+  useEffect(() => services.setColorScheme(theme), [services, theme]);
+  useEffect(() => void SystemUI.setBackgroundColorAsync(background), [background]);
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background, card: surface, border: separator, text: foreground },
+  };
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={navigationTheme}>
+            <ThemeScope>
+              <StatusBar style={isDark ? "light" : "dark"} />
+              {children}
+              <ToastHost />
+            </ThemeScope>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

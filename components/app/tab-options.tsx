@@ -1,0 +1,36 @@
+import type { BottomTabNavigationOptions } from "expo-router/js-tabs";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { Tint } from "@/constants/colors";
+
+type TabIconName = "file-tray" | "stats-chart" | "notifications" | "construct" | "person";
+
+/** The accent colors only the icon: as text, the accents fall short of a 4.5 contrast. */
+export function createTabOptions(
+  title: string,
+  icon: TabIconName,
+  accent: Tint,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? accent : "secondary"}
+      />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text
+        weight={focused ? "semibold" : "regular"}
+        color={focused ? "foreground" : "secondary"}
+        allowFontScaling={false}
+        style={{ fontSize: 11, lineHeight: 14, letterSpacing: -0.2, marginHorizontal: -5 }}
+      >
+        {title}
+      </Text>
+    ),
+  };
+}

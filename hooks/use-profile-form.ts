@@ -1,0 +1,63 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, type Control } from "react-hook-form";
+import { z } from "zod";
+
+import { applyFieldErrors } from "@/api/errors";
+import { useSaveProfile } from "@/api/me";
+import type { User } from "@/api/types";
+import { showErrorToast } from "@/components/ui/toast";
+import { messages } from "@/lib/i18n";
+
+/** An empty string stands for no value, since a text field and a dropdown hold no null. */
+const profileSchema = z.object({
+  displayName: z.string().trim().min(1, messages.profileForm.displayNameRequired),
+  studentId: z
+    .string()
+    .trim()
+    .regex(/^[A-Za-z0-9]{5,12}$/, messages.profileForm.studentIdInvalid),
+  classYear: z.string(),
+  department: z.string(),
+  residenceHall: z.string(),
+});
+
+export type ProfileValues = z.infer<typeof profileSchema>;
+
+interface ProfileForm {
+  control: Control<ProfileValues>;
+  isDirty: boolean;
+  isSaving: boolean;
+  submit: () => Promise<void>;
+}
+
+export function useProfileForm(user: User, onSaved?: () => void): ProfileForm {
+  const saveProfile = useSaveProfile();
+  const { control, handleSubmit, setError, formState } = useForm<ProfileValues>({
+    resolver: zodResolver(profileSchema),
+    defaultValues: {
+      displayName: user.displayName ?? "",
+      studentId: user.studentId ?? "",
+      classYear: user.classYear?.toString() ?? "",
+      department: user.department ?? "",
+      residenceHall: user.residenceHall ?? "",
+    },
+  });
+
+  const submit = handleSubmit((values) =>
+    saveProfile.mutate(
+      {
+        ...values,
+        classYear: values.classYear ? Number(values.classYear) : null,
+        department: values.department || null,
+        residenceHall: values.residenceHall || null,
+      },
+      {
+        onSuccess: () => onSaved?.(),
+        onError: (error) => {
+          if (!applyFieldErrors(error, setError)) showErrorToast(error);
+        },
+      },
+    ),
+  );
+
+  return { control, submit, isDirty: formState.isDirty, isSaving: saveProfile.isPending };
+}

@@ -1,0 +1,26 @@
+import { account } from "./account";
+import { admin } from "./admin";
+import { ballot } from "./ballot";
+import { common } from "./common";
+import { dashboard } from "./dashboard";
+import { election } from "./election";
+import { manage } from "./manage";
+import { notifications } from "./notifications";
+import { profileForm } from "./profile-form";
+import { results } from "./results";
+import { signIn } from "./sign-in";
+
+/** Every text that the app shows. A message with values is a function, so its use is type-checked. */
+export const messages = {
+  account,
+  admin,
+  ballot,
+  common,
+  dashboard,
+  election,
+  manage,
+  notifications,
+  profileForm,
+  results,
+  signIn,
+};

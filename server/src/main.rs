@@ -1,1 +1,62 @@
-fn main() {}
+use std::path::PathBuf;
+use std::process::ExitCode;
+
+use clap::Parser;
+use hustings_server::config::{Config, Variables};
+use hustings_server::{http, instance, recount, tally};
+use tracing_subscriber::EnvFilter;
+
+/// The API server of Hustings. It reads its configuration from environment variables.
+#[derive(Parser)]
+#[command(version)]
+enum Command {
+    /// Apply pending migrations, then serve the API
+    Serve,
+    /// Print the OpenAPI document
+    ExportOpenapi,
+    /// Repeat a count from an exported BLT file
+    Recount {
+        file: PathBuf,
+        #[arg(long)]
+        method: tally::Method,
+        /// The seed for lots that Results shows
+        #[arg(long)]
+        seed: Option<String>,
+    },
+}
+
+fn main() -> ExitCode {
+    match run_command(Command::parse()) {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+fn run_command(command: Command) -> anyhow::Result<()> {
+    let variables = Variables::from_environment();
+    match command {
+        Command::Serve => {
+            let config = Config::read(&variables)?;
+            initialize_logging();
+            actix_web::rt::System::new().block_on(instance::serve(config))?;
+        }
+        Command::ExportOpenapi => println!("{}", http::export_openapi()?),
+        Command::Recount { file, method, seed } => {
+            print!("{}", recount::recount_file(&file, method, seed.as_deref())?);
+        }
+    }
+    Ok(())
+}
+
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| EnvFilter::new("warn,hustings_server=info"));
+    tracing_subscriber::fmt()
+        .json()
+        .flatten_event(true)
+        .with_env_filter(filter)
+        .init();
+}

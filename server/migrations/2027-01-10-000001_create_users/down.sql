@@ -1,0 +1,1 @@
+DROP TABLE roster, sessions, users, profile_options, allowed_domains;

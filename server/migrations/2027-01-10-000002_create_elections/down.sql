@@ -1,0 +1,1 @@
+DROP TABLE election_updates, candidates, questions, election_members, election_officers, elections, photos;

@@ -1,0 +1,4 @@
+//! Sign-in and sessions.
+
+pub mod current_user;
+pub mod session;

@@ -1,0 +1,79 @@
+//! Session tokens: JWTs that are valid only while their row in `sessions` exists.
+
+use chrono::{TimeDelta, Utc};
+use diesel::prelude::*;
+use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use super::current_user::CurrentUser;
+use crate::config::SecretKey;
+use crate::error::{ApiError, ApiResult};
+use crate::keys::derive_key;
+use crate::schema::{sessions, users};
+use crate::state::SharedState;
+
+const SESSION_LIFETIME: TimeDelta = TimeDelta::days(90);
+
+#[derive(Serialize, Deserialize)]
+struct Claims {
+    sid: Uuid,
+    exp: i64,
+}
+
+pub struct SessionKeys {
+    encoding: EncodingKey,
+    decoding: DecodingKey,
+    validation: Validation,
+}
+
+impl SessionKeys {
+    pub fn derive(session_key: &SecretKey) -> anyhow::Result<Self> {
+        let key = derive_key(session_key, "session token");
+        Ok(Self {
+            encoding: EncodingKey::from_secret(&key)?,
+            decoding: DecodingKey::from_secret(&key)?,
+            validation: Validation::new(Algorithm::HS256),
+        })
+    }
+}
+
+/// Stores a session and returns its token.
+pub fn create_session(
+    connection: &mut PgConnection,
+    keys: &SessionKeys,
+    user_id: Uuid,
+) -> ApiResult<String> {
+    let expires_at = Utc::now() + SESSION_LIFETIME;
+    let session_id = diesel::insert_into(sessions::table)
+        .values((
+            sessions::user_id.eq(user_id),
+            sessions::expires_at.eq(expires_at),
+        ))
+        .returning(sessions::id)
+        .get_result(connection)?;
+    let claims = Claims {
+        sid: session_id,
+        exp: expires_at.timestamp(),
+    };
+    jsonwebtoken::encode(&Header::default(), &claims, &keys.encoding).map_err(ApiError::internal)
+}
+
+pub async fn authenticate_token(state: &SharedState, token: &str) -> ApiResult<CurrentUser> {
+    let keys = &state.session_keys;
+    let claims = jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
+        .map_err(|_| ApiError::unauthorized())?
+        .claims;
+    state
+        .run_query(move |connection, _| {
+            sessions::table
+                .inner_join(users::table)
+                .filter(sessions::id.eq(claims.sid))
+                .filter(sessions::expires_at.gt(diesel::dsl::now))
+                .select((users::id, sessions::id, users::role))
+                .get_result(connection)
+                .optional()?
+                .ok_or_else(ApiError::unauthorized)
+        })
+        .await
+}

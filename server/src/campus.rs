@@ -1,0 +1,63 @@
+//! The public routes that describe this deployment.
+
+use actix_web::{get, web::Json};
+use diesel::prelude::*;
+use serde::Serialize;
+use utoipa::ToSchema;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::db::get_database_time;
+use crate::error::ApiResult;
+use crate::limits::{LIMITS, Limits};
+use crate::schema::allowed_domains;
+use crate::state::SharedState;
+
+pub fn configure_routes(routes: &mut ServiceConfig) {
+    routes.service(get_health).service(get_config);
+}
+
+#[derive(Serialize, ToSchema)]
+struct Health {
+    status: &'static str,
+}
+
+/// Succeeds once the database answers.
+#[utoipa::path(security(()), responses((status = 200, body = Health)))]
+#[get("/health")]
+async fn get_health(state: SharedState) -> ApiResult<Json<Health>> {
+    state
+        .run_query(|connection, _| Ok(get_database_time(connection)?))
+        .await?;
+    Ok(Json(Health { status: "ok" }))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct CampusConfig {
+    university_name: String,
+    campus_time_zone: &'static str,
+    public_url: String,
+    allowed_domains: Vec<String>,
+    limits: Limits,
+}
+
+/// What the app needs before sign-in.
+#[utoipa::path(security(()), responses((status = 200, body = CampusConfig)))]
+#[get("/config")]
+async fn get_config(state: SharedState) -> ApiResult<Json<CampusConfig>> {
+    let allowed_domains = state
+        .run_query(|connection, _| {
+            Ok(allowed_domains::table
+                .select(allowed_domains::domain)
+                .order(allowed_domains::domain)
+                .load(connection)?)
+        })
+        .await?;
+    Ok(Json(CampusConfig {
+        university_name: state.config.university_name.clone(),
+        campus_time_zone: state.config.campus_time_zone.name(),
+        public_url: state.config.public_url.get_origin(),
+        allowed_domains,
+        limits: LIMITS,
+    }))
+}

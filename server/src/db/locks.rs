@@ -1,0 +1,52 @@
+//! Advisory locks. Each is held until the end of the transaction that takes it.
+//!
+//! A transaction that takes several takes them in the order of the variants of [`Lock`].
+
+use diesel::prelude::*;
+use diesel::sql_types::Integer;
+use uuid::Uuid;
+
+#[derive(Clone, Copy)]
+pub enum Lock {
+    Migrations,
+    /// Exclusive to open or close an election, import a roster or rename a profile option; shared
+    /// to create, save or delete a profile.
+    VoterRolls,
+    /// Exclusive to remove an administrator or an allowed domain, so that one always remains.
+    Administration,
+    /// Exclusive to change the election; shared to vote in it.
+    Election(Uuid),
+    /// Exclusive to shuffle and count the election's ballots.
+    Shuffle(Uuid),
+}
+
+impl Lock {
+    fn get_keys(self) -> (i32, i32) {
+        // Two elections whose ids share these 32 random bits only wait for each other.
+        let get_id_bits = |id: Uuid| id.as_fields().0.cast_signed();
+        match self {
+            Self::Migrations => (1, 0),
+            Self::VoterRolls => (2, 0),
+            Self::Administration => (3, 0),
+            Self::Election(id) => (4, get_id_bits(id)),
+            Self::Shuffle(id) => (5, get_id_bits(id)),
+        }
+    }
+}
+
+diesel::define_sql_function!(fn pg_advisory_xact_lock(class: Integer, object: Integer));
+diesel::define_sql_function!(fn pg_advisory_xact_lock_shared(class: Integer, object: Integer));
+
+pub fn lock_exclusive(connection: &mut PgConnection, lock: Lock) -> QueryResult<()> {
+    let (class, object) = lock.get_keys();
+    diesel::select(pg_advisory_xact_lock(class, object))
+        .execute(connection)
+        .map(drop)
+}
+
+pub fn lock_shared(connection: &mut PgConnection, lock: Lock) -> QueryResult<()> {
+    let (class, object) = lock.get_keys();
+    diesel::select(pg_advisory_xact_lock_shared(class, object))
+        .execute(connection)
+        .map(drop)
+}

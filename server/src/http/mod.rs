@@ -1,0 +1,73 @@
+//! The HTTP server.
+
+mod extractor_errors;
+mod openapi;
+mod request_log;
+
+pub use extractor_errors::create_json_config;
+pub use openapi::export_openapi;
+
+use std::net::SocketAddr;
+
+use actix_cors::Cors;
+use actix_web::dev::Server;
+use actix_web::http::header;
+use actix_web::middleware::{Condition, DefaultHeaders, from_fn};
+use actix_web::{App, HttpResponse, HttpServer, web};
+use anyhow::Context;
+use utoipa_actix_web::AppExt;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::config::HttpUrl;
+use crate::error::ApiError;
+use crate::state::SharedState;
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
+
+fn configure_routes(routes: &mut ServiceConfig) {
+    crate::campus::configure_routes(routes);
+}
+
+/// Binds `BIND_ADDRESS`. The returned server accepts connections once it is polled, and on SIGTERM
+/// finishes the requests in flight.
+pub fn bind_server(state: SharedState) -> anyhow::Result<(Server, SocketAddr)> {
+    let bind_address = state.config.bind_address;
+    let server = HttpServer::new(move || {
+        let cors_origin = state.config.cors_origin.as_ref();
+        App::new()
+            .into_utoipa_app()
+            .configure(configure_routes)
+            .into_app()
+            .configure(extractor_errors::configure_extractors)
+            .app_data(state.clone())
+            .default_service(web::to(|| async {
+                HttpResponse::from_error(ApiError::not_found())
+            }))
+            .wrap(create_default_headers())
+            .wrap(Condition::new(
+                cors_origin.is_some(),
+                cors_origin.map(create_cors).unwrap_or_default(),
+            ))
+            .wrap(from_fn(request_log::log_request))
+    })
+    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+    .bind(bind_address)
+    .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
+    let local_address = server.addrs()[0];
+    Ok((server.run(), local_address))
+}
+
+fn create_default_headers() -> DefaultHeaders {
+    DefaultHeaders::new()
+        .add((header::CACHE_CONTROL, "no-store"))
+        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
+}
+
+fn create_cors(origin: &HttpUrl) -> Cors {
+    Cors::default()
+        .allowed_origin(&origin.get_origin())
+        .allow_any_method()
+        .allow_any_header()
+        .expose_any_header()
+        .max_age(3600)
+}

@@ -1,0 +1,250 @@
+// @generated automatically by Diesel CLI.
+
+diesel::table! {
+    allowed_domains (domain) {
+        domain -> Text,
+    }
+}
+
+diesel::table! {
+    audit_events (id) {
+        id -> Uuid,
+        action -> Text,
+        actor_id -> Nullable<Uuid>,
+        subject_id -> Nullable<Uuid>,
+        election_id -> Nullable<Uuid>,
+        detail -> Nullable<Text>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    ballot_key (id) {
+        id -> Bool,
+        fingerprint -> Bytea,
+    }
+}
+
+diesel::table! {
+    ballots (id) {
+        id -> Uuid,
+        election_id -> Uuid,
+        choices -> Array<Uuid>,
+    }
+}
+
+diesel::table! {
+    candidates (id) {
+        id -> Uuid,
+        question_id -> Uuid,
+        position -> Int4,
+        name -> Text,
+        statement -> Text,
+        kind -> Text,
+        photo_id -> Nullable<Uuid>,
+    }
+}
+
+diesel::table! {
+    election_members (election_id, email) {
+        election_id -> Uuid,
+        email -> Text,
+    }
+}
+
+diesel::table! {
+    election_officers (election_id, user_id) {
+        election_id -> Uuid,
+        user_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    election_updates (id) {
+        id -> Uuid,
+        election_id -> Uuid,
+        body -> Text,
+        posted_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    elections (id) {
+        id -> Uuid,
+        title -> Text,
+        election_type -> Text,
+        description -> Text,
+        rules -> Text,
+        starts_at -> Timestamptz,
+        ends_at -> Timestamptz,
+        status -> Text,
+        results_visibility -> Text,
+        class_years -> Array<Int4>,
+        departments -> Array<Text>,
+        halls -> Array<Text>,
+        has_member_list -> Bool,
+        pass_numerator -> Nullable<Int4>,
+        pass_denominator -> Nullable<Int4>,
+        minimum_turnout_percent -> Nullable<Int4>,
+        question_count -> Int4,
+        eligible_count -> Int4,
+        order_salt -> Nullable<Uuid>,
+        opened_at -> Nullable<Timestamptz>,
+        counted_at -> Nullable<Timestamptz>,
+        version -> Int4,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    participations (election_id, user_id) {
+        election_id -> Uuid,
+        user_id -> Uuid,
+        receipt_code -> Text,
+        voted_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    pending_ballots (election_id, id) {
+        election_id -> Uuid,
+        id -> Int8,
+        ciphertext -> Bytea,
+    }
+}
+
+diesel::table! {
+    photos (id) {
+        id -> Uuid,
+        jpeg -> Bytea,
+        uploaded_by -> Uuid,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    profile_options (id) {
+        id -> Uuid,
+        kind -> Text,
+        value -> Text,
+        is_archived -> Bool,
+    }
+}
+
+diesel::table! {
+    questions (id) {
+        id -> Uuid,
+        election_id -> Uuid,
+        position -> Int4,
+        prompt -> Text,
+        method -> Text,
+        max_selections -> Int4,
+        seats -> Int4,
+    }
+}
+
+diesel::table! {
+    roster (id) {
+        id -> Bool,
+        fields -> Array<Text>,
+        imported_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    sessions (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        created_at -> Timestamptz,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    turnout_shards (election_id, shard) {
+        election_id -> Uuid,
+        shard -> Int4,
+        ballot_count -> Int4,
+        late_registration_count -> Int4,
+    }
+}
+
+diesel::table! {
+    users (id) {
+        id -> Uuid,
+        email -> Nullable<Text>,
+        display_name -> Nullable<Text>,
+        student_id -> Nullable<Text>,
+        class_year -> Nullable<Int4>,
+        department -> Nullable<Text>,
+        residence_hall -> Nullable<Text>,
+        role -> Text,
+        roster_fields -> Array<Text>,
+        is_listed -> Bool,
+        muted_kinds -> Array<Text>,
+        email_verified_at -> Nullable<Timestamptz>,
+        profile_completed_at -> Nullable<Timestamptz>,
+        created_at -> Timestamptz,
+        deleted_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    voter_keys (election_id, voter_key, user_id) {
+        election_id -> Uuid,
+        voter_key -> Bytea,
+        user_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    voter_roll (election_id, user_id) {
+        election_id -> Uuid,
+        user_id -> Uuid,
+        voter_id -> Uuid,
+        is_eligible -> Bool,
+        class_year -> Nullable<Int4>,
+        department -> Nullable<Text>,
+        residence_hall -> Nullable<Text>,
+    }
+}
+
+diesel::joinable!(ballots -> elections (election_id));
+diesel::joinable!(candidates -> photos (photo_id));
+diesel::joinable!(candidates -> questions (question_id));
+diesel::joinable!(election_members -> elections (election_id));
+diesel::joinable!(election_officers -> elections (election_id));
+diesel::joinable!(election_officers -> users (user_id));
+diesel::joinable!(election_updates -> elections (election_id));
+diesel::joinable!(elections -> users (created_by));
+diesel::joinable!(photos -> users (uploaded_by));
+diesel::joinable!(questions -> elections (election_id));
+diesel::joinable!(sessions -> users (user_id));
+diesel::joinable!(turnout_shards -> elections (election_id));
+diesel::joinable!(voter_roll -> elections (election_id));
+diesel::joinable!(voter_roll -> users (user_id));
+
+diesel::allow_tables_to_appear_in_same_query!(
+    allowed_domains,
+    audit_events,
+    ballot_key,
+    ballots,
+    candidates,
+    election_members,
+    election_officers,
+    election_updates,
+    elections,
+    participations,
+    pending_ballots,
+    photos,
+    profile_options,
+    questions,
+    roster,
+    sessions,
+    turnout_shards,
+    users,
+    voter_keys,
+    voter_roll,
+);

@@ -1,0 +1,58 @@
+//! What the request handlers and jobs of one instance share.
+
+use std::sync::Arc;
+
+use diesel::prelude::*;
+
+use crate::auth::session::SessionKeys;
+use crate::config::Config;
+use crate::db::Database;
+use crate::elections::content::ContentCache;
+use crate::error::ApiResult;
+use crate::keys::BallotKeys;
+
+pub type SharedState = actix_web::web::Data<AppState>;
+
+pub struct AppState {
+    pub config: Config,
+    pub ballot_keys: BallotKeys,
+    pub session_keys: SessionKeys,
+    pub content_cache: ContentCache,
+    database: Database,
+}
+
+impl AppState {
+    pub fn new(config: Config) -> anyhow::Result<Self> {
+        Ok(Self {
+            ballot_keys: BallotKeys::derive(&config.ballot_key),
+            session_keys: SessionKeys::derive(&config.session_key)?,
+            content_cache: ContentCache::default(),
+            database: Database::new(&config.database_url, config.database_pool_size),
+            config,
+        })
+    }
+
+    /// Runs `operation` with a pooled connection, outside a transaction.
+    pub async fn run_query<T, F>(self: &Arc<Self>, operation: F) -> ApiResult<T>
+    where
+        T: Send + 'static,
+        F: FnOnce(&mut PgConnection, &Self) -> ApiResult<T> + Send + 'static,
+    {
+        let state = Arc::clone(self);
+        self.database
+            .run(move |connection| operation(connection, &state))
+            .await
+    }
+
+    /// Runs `operation` in a transaction, which rolls back if it returns an error.
+    pub async fn run_transaction<T, F>(self: &Arc<Self>, operation: F) -> ApiResult<T>
+    where
+        T: Send + 'static,
+        F: FnOnce(&mut PgConnection, &Self) -> ApiResult<T> + Send + 'static,
+    {
+        self.run_query(|connection, state| {
+            connection.transaction(|connection| operation(connection, state))
+        })
+        .await
+    }
+}

@@ -1,0 +1,5 @@
+//! Accounts and profiles.
+
+pub mod email;
+pub mod model;
+pub mod student_id;

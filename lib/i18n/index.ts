@@ -3,6 +3,7 @@ import { admin } from "./admin";
 import { ballot } from "./ballot";
 import { common } from "./common";
 import { dashboard } from "./dashboard";
+import { device } from "./device";
 import { election } from "./election";
 import { manage } from "./manage";
 import { notifications } from "./notifications";
@@ -17,6 +18,7 @@ export const messages = {
   ballot,
   common,
   dashboard,
+  device,
   election,
   manage,
   notifications,

@@ -1,0 +1,32 @@
+import { Appearance } from "react-native";
+
+import type { ColorSchemePreference, Services } from "../types";
+import { backgroundTask } from "./background-task";
+import { biometrics } from "./biometrics";
+import { createCrashReporter } from "./crash-reporter";
+import { DateTimePicker } from "./date-time-picker";
+import { filePicker, fileSharing } from "./files";
+import { createNotifications } from "./notifications";
+import { passkeys } from "./passkeys";
+import { createStorageServices } from "./storage";
+
+function setColorScheme(preference: ColorSchemePreference): void {
+  Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);
+}
+
+export function createDeviceServices(): Services {
+  const crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
+  const storageServices = createStorageServices();
+  return {
+    ...storageServices,
+    biometrics,
+    passkeys,
+    notifications: createNotifications(storageServices.storage),
+    backgroundTask,
+    crashReporter,
+    fileSharing,
+    filePicker,
+    DateTimePicker,
+    setColorScheme,
+  };
+}

@@ -1,0 +1,35 @@
+import "react-native-gesture-handler/jestSetup";
+
+import type { ReactNode } from "react";
+
+process.env.EXPO_PUBLIC_API_URL = "http://localhost:8080";
+
+jest.mock("@notifee/react-native", () => jest.requireActual("@notifee/react-native/jest-mock"));
+
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// The sheet is a SwiftUI or Compose view, which renders nothing that a test can find.
+jest.mock("@expo/ui", () => ({
+  BottomSheet: (props: { isPresented: boolean; children: ReactNode }) =>
+    props.isPresented ? props.children : null,
+  RNHostView: (props: { children: ReactNode }) => props.children,
+}));
+
+// FlashList's own jestSetup.js does this too, but also replaces FlashList with a missing export.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));

@@ -53,8 +53,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // A Playwright fixture calls `use`, which is not the React hook of that name.
+    // A Playwright fixture calls `use`, which is not React's, and must destructure its argument.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

@@ -1,0 +1,7 @@
+export { type Account, createIdParams, getData, type Schemas } from "@/dev/support/api";
+
+export * from "./builders";
+export type { Campus } from "./campus";
+export { defineScreen } from "./define-screen";
+export { expect, test } from "./fixtures";
+export type { Phone } from "./phone";

@@ -35,3 +35,11 @@ export function useVerifySignInCode(
     onSuccess: startSession,
   });
 }
+
+export function requestConfirmationCode(): Promise<Schemas["CodeSent"]> {
+  return readData(api.POST("/confirmation/code"));
+}
+
+export async function verifyConfirmationCode(code: string): Promise<void> {
+  await api.POST("/confirmation/verify", { body: { code } });
+}

@@ -1,9 +1,9 @@
 import {
-  queryOptions,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
@@ -31,12 +31,13 @@ export function useElections(
   });
 }
 
-function fetchElection(id: string): Promise<Election> {
-  return readData(api.GET("/elections/{id}", { params: { path: { id } } }));
+export function createElectionQuery(id: string): UseQueryOptions<Election> {
+  return {
+    queryKey: electionKeys.detail(id),
+    queryFn: () => readData(api.GET("/elections/{id}", { params: { path: { id } } })),
+  };
 }
 
 export function useElection(id: string): UseQueryResult<Election> {
-  return useQuery(
-    queryOptions({ queryKey: electionKeys.detail(id), queryFn: () => fetchElection(id) }),
-  );
+  return useQuery(createElectionQuery(id));
 }

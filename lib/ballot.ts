@@ -1,3 +1,5 @@
+import type { Candidate, Question, Schemas } from "@/api/types";
+
 export interface DraftAnswer {
   /** Candidate ids, in order of preference for a ranked question. */
   choices: string[];
@@ -33,4 +35,40 @@ export function moveChoice(
 ): string[] {
   const others = choices.filter((choice) => choice !== candidateId);
   return [...others.slice(0, toIndex), candidateId, ...others.slice(toIndex)];
+}
+
+/** Returns the index of the first unanswered question, or the question count if there is none. */
+export function findFirstUnansweredIndex(questions: readonly Question[], answers: Answers): number {
+  const index = questions.findIndex((question) => !isAnswered(answers[question.id]));
+  return index === -1 ? questions.length : index;
+}
+
+export function getChosenCandidates(question: Question, choices: readonly string[]): Candidate[] {
+  return choices.flatMap(
+    (id) => question.candidates.find((candidate) => candidate.id === id) ?? [],
+  );
+}
+
+function removeAccentsAndCase(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+export function filterCandidates(
+  candidates: readonly Candidate[],
+  searchText: string,
+): Candidate[] {
+  const term = removeAccentsAndCase(searchText.trim());
+  return candidates.filter((candidate) => removeAccentsAndCase(candidate.name).includes(term));
+}
+
+export function createBallotInput(
+  questions: readonly Question[],
+  answers: Answers,
+): Schemas["BallotInput"] {
+  return {
+    answers: questions.map(({ id }) => ({ questionId: id, ...(answers[id] ?? NO_ANSWER) })),
+  };
 }

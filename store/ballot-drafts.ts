@@ -49,6 +49,14 @@ export function saveDraft(draft: BallotDraft): void {
   }));
 }
 
+export function markSubmission(key: DraftKey, hasUnansweredSubmission: boolean): void {
+  useBallotDraftStore.setState(({ drafts }) => ({
+    drafts: drafts.map((draft) =>
+      hasKey(draft, key) ? { ...draft, hasUnansweredSubmission } : draft,
+    ),
+  }));
+}
+
 export function eraseDraft(key: DraftKey): void {
   eraseDrafts((draft) => hasKey(draft, key));
 }

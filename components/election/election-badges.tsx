@@ -31,3 +31,19 @@ const STATUS_BADGES: Record<Schemas["ElectionStatus"], Omit<BadgeProps, "label">
 export function StatusBadge({ status }: Readonly<Pick<ElectionSummary, "status">>): ReactElement {
   return <Badge label={messages.election.statuses[status]} {...STATUS_BADGES[status]} />;
 }
+
+/** The user's standing in an election: eligible or not, and whether they voted. */
+export function VoterBadges({ election }: Readonly<{ election: ElectionSummary }>): ReactElement {
+  return (
+    <>
+      {election.isEligible ? (
+        <Badge label={messages.election.eligible} />
+      ) : (
+        <Badge label={messages.election.notEligible} tone="neutral" />
+      )}
+      {election.hasVoted && (
+        <Badge label={messages.election.voted} tone="success" icon="checkmark-circle" />
+      )}
+    </>
+  );
+}

@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 
-import { TabScreen, TabTitle } from "@/components/ui/screen";
-import { messages } from "@/lib/i18n";
+import { ElectionList } from "@/components/election/election-list";
+import { TabScreen } from "@/components/ui/screen";
+import { useDraftCleanup } from "@/hooks/use-ballot-draft";
 
 export default function ElectionsScreen(): ReactElement {
+  useDraftCleanup();
+
   return (
-    <TabScreen>
-      <TabTitle title={messages.common.tabs.elections} />
+    <TabScreen isScrollable={false}>
+      <ElectionList />
     </TabScreen>
   );
 }

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ElectionDetail } from "@/components/election/election-detail";
+import { ElectionLoader } from "@/components/election/election-loader";
+
+export default function ElectionScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <ElectionLoader id={id}>{(election) => <ElectionDetail election={election} />}</ElectionLoader>
+  );
+}

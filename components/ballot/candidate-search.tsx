@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from "react";
+
+import type { Candidate } from "@/api/types";
+import { Text } from "@/components/ui/text";
+import { Input } from "@/components/ui/text-field";
+import { filterCandidates } from "@/lib/ballot";
+import { messages } from "@/lib/i18n";
+
+const MAX_CANDIDATE_COUNT_WITHOUT_SEARCH = 15;
+
+interface CandidateSearchProps {
+  candidates: Candidate[];
+  /** The question's total, which stays the same while candidates move into a ranking. */
+  totalCount: number;
+  renderCandidate: (candidate: Candidate) => ReactElement;
+}
+
+/** Lists candidates, under a search box when a question has many. */
+export function CandidateSearch({
+  candidates,
+  totalCount,
+  renderCandidate,
+}: Readonly<CandidateSearchProps>): ReactElement {
+  const [searchText, setSearchText] = useState("");
+  const matches = filterCandidates(candidates, searchText);
+
+  return (
+    <>
+      {totalCount > MAX_CANDIDATE_COUNT_WITHOUT_SEARCH && (
+        <Input
+          label={messages.ballot.searchCandidates}
+          placeholder={messages.ballot.searchCandidates}
+          icon="search"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoComplete="off"
+          autoCorrect={false}
+          clearButtonMode="always"
+          enterKeyHint="search"
+        />
+      )}
+      {matches.map(renderCandidate)}
+      {matches.length === 0 && (
+        <Text color="secondary" className="py-6 text-center">
+          {messages.common.noMatches}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -7,4 +7,6 @@ export type Candidate = Schemas["Candidate"];
 export type Election = Schemas["Election"];
 export type ElectionSummary = Schemas["ElectionSummary"];
 export type Question = Schemas["Question"];
+export type QuestionResult = Schemas["QuestionResult"];
+export type Results = Schemas["Results"];
 export type User = Schemas["User"];

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { persistCache } from "@/api/cache-persistence";
+import { startLiveUpdates } from "@/api/live";
 import { subscribeToDeviceState } from "@/api/query-client";
 import { restoreState } from "@/api/restore-state";
 import { useServices } from "@/services";
@@ -17,6 +18,7 @@ export function useStartup(): boolean {
   }, [crashReporter]);
 
   useEffect(() => (isRestored ? persistCache() : undefined), [isRestored]);
+  useEffect(() => (isRestored ? startLiveUpdates() : undefined), [isRestored]);
   useEffect(() => subscribeToDeviceState(), []);
 
   return isRestored;

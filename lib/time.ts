@@ -8,7 +8,7 @@ dayjs.extend(utc);
 /** An RFC 3339 timestamp, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 

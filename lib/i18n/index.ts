@@ -10,6 +10,7 @@ import { notifications } from "./notifications";
 import { profileForm } from "./profile-form";
 import { results } from "./results";
 import { signIn } from "./sign-in";
+import { turnout } from "./turnout";
 
 /** Every text that the app shows. A message with values is a function, so its use is type-checked. */
 export const messages = {
@@ -25,4 +26,5 @@ export const messages = {
   profileForm,
   results,
   signIn,
+  turnout,
 };

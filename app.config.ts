@@ -2,9 +2,6 @@ import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
 
-const APP_ID = process.env.APP_ID ?? "edu.example.hustings";
-const BUILD_NUMBER = process.env.BUILD_NUMBER ?? "1";
-
 // Expo loads this file without Metro, so it cannot import constants/colors.ts.
 const LIGHT_BACKGROUND = "#f5f5f5";
 const DARK_BACKGROUND = "#171717";
@@ -25,88 +22,93 @@ function getServerHost(): string | null {
   return null;
 }
 
-const serverHost = getServerHost();
+// A function, because Expo loads this module once, before it sets NODE_ENV and reads `.env` files.
+export default function createConfig(): ExpoConfig {
+  const appId = process.env.APP_ID ?? "edu.example.hustings";
+  const buildNumber = process.env.BUILD_NUMBER ?? "1";
+  const serverHost = getServerHost();
 
-const config: ExpoConfig = {
-  name: "Hustings",
-  slug: "hustings",
-  version,
-  scheme: "hustings",
-  platforms: ["ios", "android"],
-  userInterfaceStyle: "automatic",
-  icon: "./assets/icon.png",
-  primaryColor: PRIMARY_COLOR,
-  ios: {
-    bundleIdentifier: APP_ID,
-    buildNumber: BUILD_NUMBER,
-    associatedDomains: serverHost ? [`applinks:${serverHost}`, `webcredentials:${serverHost}`] : [],
-  },
-  android: {
-    package: APP_ID,
-    versionCode: Number(BUILD_NUMBER),
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: "./assets/adaptive-icon-foreground.png",
-      monochromeImage: "./assets/adaptive-icon-foreground.png",
-      backgroundImage: "./assets/adaptive-icon-background.png",
+  return {
+    name: "Hustings",
+    slug: "hustings",
+    version,
+    scheme: "hustings",
+    platforms: ["ios", "android"],
+    userInterfaceStyle: "automatic",
+    icon: "./assets/icon.png",
+    primaryColor: PRIMARY_COLOR,
+    ios: {
+      bundleIdentifier: appId,
+      buildNumber,
+      associatedDomains: serverHost
+        ? [`applinks:${serverHost}`, `webcredentials:${serverHost}`]
+        : [],
     },
-    intentFilters: serverHost
-      ? [
-          {
-            action: "VIEW",
-            autoVerify: true,
-            category: ["BROWSABLE", "DEFAULT"],
-            data: [{ scheme: "https", host: serverHost, pathPrefix: "/elections/" }],
-          },
-        ]
-      : [],
-    // Expo's template and the libraries declare these for features that the app does not use.
-    blockedPermissions: [
-      "android.permission.ACCESS_NOTIFICATION_POLICY",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.SCHEDULE_EXACT_ALARM",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-    ],
-  },
-  plugins: [
-    "expo-router",
-    "expo-background-task",
-    "expo-secure-store",
-    "@react-native-community/datetimepicker",
-    [
-      "expo-local-authentication",
-      { faceIDPermission: "Hustings uses Face ID to unlock the app and to confirm your ballot." },
-    ],
-    [
-      "expo-image-picker",
-      {
-        photosPermission: "Hustings uses the photo you choose as a candidate's picture.",
-        cameraPermission: false,
-        microphonePermission: false,
+    android: {
+      package: appId,
+      versionCode: Number(buildNumber),
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon-foreground.png",
+        monochromeImage: "./assets/adaptive-icon-foreground.png",
+        backgroundImage: "./assets/adaptive-icon-background.png",
       },
-    ],
-    [
-      "expo-splash-screen",
-      {
-        image: "./assets/app-mark.png",
-        imageWidth: 112,
-        backgroundColor: LIGHT_BACKGROUND,
-        dark: { image: "./assets/app-mark.png", backgroundColor: DARK_BACKGROUND },
-      },
-    ],
-    [
-      "expo-build-properties",
-      {
-        android: {
-          // Notifee ships its Android core in this directory. The path is relative to android/app.
-          extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
+      intentFilters: serverHost
+        ? [
+            {
+              action: "VIEW",
+              autoVerify: true,
+              category: ["BROWSABLE", "DEFAULT"],
+              data: [{ scheme: "https", host: serverHost, pathPrefix: "/elections/" }],
+            },
+          ]
+        : [],
+      // Expo's template and the libraries declare these for features that the app does not use.
+      blockedPermissions: [
+        "android.permission.ACCESS_NOTIFICATION_POLICY",
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.SCHEDULE_EXACT_ALARM",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+      ],
+    },
+    plugins: [
+      "expo-router",
+      "expo-background-task",
+      "expo-secure-store",
+      "@react-native-community/datetimepicker",
+      [
+        "expo-local-authentication",
+        { faceIDPermission: "Hustings uses Face ID to unlock the app and to confirm your ballot." },
+      ],
+      [
+        "expo-image-picker",
+        {
+          photosPermission: "Hustings uses the photo you choose as a candidate's picture.",
+          cameraPermission: false,
+          microphonePermission: false,
         },
-      },
+      ],
+      [
+        "expo-splash-screen",
+        {
+          image: "./assets/app-mark.png",
+          imageWidth: 112,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { image: "./assets/app-mark.png", backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+      [
+        "expo-build-properties",
+        {
+          android: {
+            // Notifee ships its Android core in this directory. The path is relative to android/app.
+            extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
+          },
+        },
+      ],
+      ["./plugins/with-notification-icon", { image: "./assets/notification-icon.png" }],
     ],
-    ["./plugins/with-notification-icon", { image: "./assets/notification-icon.png" }],
-  ],
-  experiments: { typedRoutes: true, reactCompiler: true },
-};
-
-export default config;
+    experiments: { typedRoutes: true, reactCompiler: true },
+  };
+}

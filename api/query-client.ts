@@ -26,8 +26,6 @@ export const queryClient = new QueryClient({
 
 /** Refetches when the app returns to the foreground or the connection returns. Returns the cleanup. */
 export function subscribeToDeviceState(): () => void {
-  // NetInfo would otherwise probe a third party's address.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     useConnectionStore.setState({ hasNetwork: isConnected !== false });
   });

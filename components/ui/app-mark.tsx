@@ -1,12 +1,9 @@
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
 
-import { Gradient } from "./gradient";
-import { Icon } from "./icon";
+const APP_MARK_IMAGE = require("@/assets/app-mark.png");
+const SIZE = 88;
 
 export function AppMark(): ReactElement {
-  return (
-    <Gradient className="h-22 w-22 items-center justify-center rounded-[24px]">
-      <Icon name="checkbox" size={52} color="onColor" />
-    </Gradient>
-  );
+  return <Image source={APP_MARK_IMAGE} accessibilityLabel="" style={{ width: SIZE, height: SIZE }} />;
 }

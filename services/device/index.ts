@@ -1,3 +1,4 @@
+import NetInfo from "@react-native-community/netinfo";
 import { Appearance } from "react-native";
 
 import type { ColorSchemePreference, Services } from "../types";
@@ -15,6 +16,9 @@ function setColorScheme(preference: ColorSchemePreference): void {
 }
 
 export function createDeviceServices(): Services {
+  // NetInfo would otherwise probe a third party's address. Configuring it drops every listener,
+  // so this comes before Bugsnag adds its own.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
   const storageServices = createStorageServices();
   return {

@@ -10,10 +10,9 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 jest.mock("expo-file-system", () => ({ Paths: { cache: { uri: "file:///App%20Data/Caches/" } } }));
 
 jest.mock("expo-secure-store", () => {
-  type Options = { keychainService: string };
-  const getItem = (key: string, options: Options) =>
+  const getItem = (key: string, options: { keychainService: string }) =>
     mockKeychain.get(`${options.keychainService}/${key}`) ?? null;
-  const setItem = jest.fn((key: string, value: string, options: Options) => {
+  const setItem = jest.fn((key: string, value: string, options: { keychainService: string }) => {
     mockKeychain.set(`${options.keychainService}/${key}`, value);
   });
   return {

@@ -47,7 +47,8 @@ export function findClassNames(css: string) {
     .flatMap(findStringLiterals)
     .flatMap((literal) => {
       const words = literal.text.split(/\s+/).filter(Boolean);
-      return isClassNameValue(literal) || words.some(hasRule) ? words : [];
+      const isTableEntry = !ts.isArrayLiteralExpression(literal.parent) && words.some(hasRule);
+      return isClassNameValue(literal) || isTableEntry ? words : [];
     });
   return [...new Set(classNames)].sort();
 }

@@ -1,15 +1,14 @@
 //! The public routes that describe this deployment.
 
 use actix_web::{get, web::Json};
-use diesel::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
+use crate::admin::domains::load_domains;
 use crate::db::get_database_time;
 use crate::error::ApiResult;
 use crate::limits::{LIMITS, Limits};
-use crate::schema::allowed_domains;
 use crate::state::SharedState;
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
@@ -46,12 +45,7 @@ struct CampusConfig {
 #[get("/config")]
 async fn get_config(state: SharedState) -> ApiResult<Json<CampusConfig>> {
     let allowed_domains = state
-        .run_query(|connection, _| {
-            Ok(allowed_domains::table
-                .select(allowed_domains::domain)
-                .order(allowed_domains::domain)
-                .load(connection)?)
-        })
+        .run_query(|connection, _| Ok(load_domains(connection)?))
         .await?;
     Ok(Json(CampusConfig {
         university_name: state.config.university_name.clone(),

@@ -1,3 +1,4 @@
+pub mod admin;
 pub mod audit;
 pub mod auth;
 pub mod blt;
@@ -10,7 +11,9 @@ pub mod http;
 pub mod instance;
 pub mod keys;
 pub mod limits;
+pub mod mail;
 pub mod pagination;
+pub mod profile_options;
 pub mod recount;
 pub mod schema;
 pub mod state;

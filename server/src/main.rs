@@ -3,7 +3,7 @@ use std::process::ExitCode;
 
 use clap::Parser;
 use hustings_server::config::{Config, Variables};
-use hustings_server::{http, instance, recount, tally};
+use hustings_server::{admin, http, instance, recount, tally};
 use tracing_subscriber::EnvFilter;
 
 /// The API server of Hustings. It reads its configuration from environment variables.
@@ -12,6 +12,10 @@ use tracing_subscriber::EnvFilter;
 enum Command {
     /// Apply pending migrations, then serve the API
     Serve,
+    /// Allow sign-in from addresses of a domain
+    AddDomain { domain: String },
+    /// Make an address an administrator, whether or not it has signed in
+    GrantAdmin { email: String },
     /// Print the OpenAPI document
     ExportOpenapi,
     /// Repeat a count from an exported BLT file
@@ -42,6 +46,14 @@ fn run_command(command: Command) -> anyhow::Result<()> {
             let config = Config::read(&variables)?;
             initialize_logging();
             actix_web::rt::System::new().block_on(instance::serve(config))?;
+        }
+        Command::AddDomain { domain } => {
+            let database_url: String = variables.require("DATABASE_URL")?;
+            println!("{}", admin::commands::add_domain(&database_url, &domain)?);
+        }
+        Command::GrantAdmin { email } => {
+            let database_url: String = variables.require("DATABASE_URL")?;
+            println!("{}", admin::commands::grant_admin(&database_url, &email)?);
         }
         Command::ExportOpenapi => println!("{}", http::export_openapi()?),
         Command::Recount { file, method, seed } => {

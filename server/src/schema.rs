@@ -99,11 +99,45 @@ diesel::table! {
 }
 
 diesel::table! {
+    email_codes (email, purpose) {
+        email -> Text,
+        purpose -> Text,
+        code_hash -> Nullable<Bytea>,
+        code_expires_at -> Nullable<Timestamptz>,
+        code_failure_count -> Int4,
+        requested_at -> Nullable<Timestamptz>,
+        failure_count -> Int4,
+        failed_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     participations (election_id, user_id) {
         election_id -> Uuid,
         user_id -> Uuid,
         receipt_code -> Text,
         voted_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    passkey_challenges (id) {
+        id -> Uuid,
+        user_id -> Nullable<Uuid>,
+        ceremony -> Jsonb,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    passkeys (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        credential_id -> Bytea,
+        credential -> Jsonb,
+        name -> Text,
+        created_at -> Timestamptz,
+        last_used_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -219,6 +253,8 @@ diesel::joinable!(election_officers -> elections (election_id));
 diesel::joinable!(election_officers -> users (user_id));
 diesel::joinable!(election_updates -> elections (election_id));
 diesel::joinable!(elections -> users (created_by));
+diesel::joinable!(passkey_challenges -> users (user_id));
+diesel::joinable!(passkeys -> users (user_id));
 diesel::joinable!(photos -> users (uploaded_by));
 diesel::joinable!(questions -> elections (election_id));
 diesel::joinable!(sessions -> users (user_id));
@@ -236,7 +272,10 @@ diesel::allow_tables_to_appear_in_same_query!(
     election_officers,
     election_updates,
     elections,
+    email_codes,
     participations,
+    passkey_challenges,
+    passkeys,
     pending_ballots,
     photos,
     profile_options,

@@ -9,7 +9,8 @@ use crate::config::Config;
 use crate::db::Database;
 use crate::elections::content::ContentCache;
 use crate::error::ApiResult;
-use crate::keys::BallotKeys;
+use crate::keys::{BallotKeys, KeyedHasher};
+use crate::mail::Mailer;
 
 pub type SharedState = actix_web::web::Data<AppState>;
 
@@ -17,6 +18,8 @@ pub struct AppState {
     pub config: Config,
     pub ballot_keys: BallotKeys,
     pub session_keys: SessionKeys,
+    pub code_hasher: KeyedHasher,
+    pub mailer: Mailer,
     pub content_cache: ContentCache,
     database: Database,
 }
@@ -26,6 +29,8 @@ impl AppState {
         Ok(Self {
             ballot_keys: BallotKeys::derive(&config.ballot_key),
             session_keys: SessionKeys::derive(&config.session_key)?,
+            code_hasher: KeyedHasher::derive(&config.session_key, "email code"),
+            mailer: Mailer::start(&config.smtp_url)?,
             content_cache: ContentCache::default(),
             database: Database::new(&config.database_url, config.database_pool_size),
             config,

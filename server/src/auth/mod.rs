@@ -1,4 +1,13 @@
 //! Sign-in and sessions.
 
+pub mod admission;
+pub mod code;
+mod code_routes;
 pub mod current_user;
 pub mod session;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(routes: &mut ServiceConfig) {
+    code_routes::configure_routes(routes);
+}

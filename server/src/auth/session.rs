@@ -4,6 +4,7 @@ use chrono::{TimeDelta, Utc};
 use diesel::prelude::*;
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::current_user::CurrentUser;
@@ -12,6 +13,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::keys::derive_key;
 use crate::schema::{sessions, users};
 use crate::state::SharedState;
+use crate::users::model::{User, load_user};
 
 const SESSION_LIFETIME: TimeDelta = TimeDelta::days(90);
 
@@ -59,6 +61,25 @@ pub fn create_session(
     jsonwebtoken::encode(&Header::default(), &claims, &keys.encoding).map_err(ApiError::internal)
 }
 
+#[derive(Serialize, ToSchema)]
+pub struct Session {
+    /// Sent as `Authorization: Bearer TOKEN`.
+    token: String,
+    user: User,
+}
+
+/// Stores a session and returns the response to a sign-in.
+pub fn start_session(
+    connection: &mut PgConnection,
+    keys: &SessionKeys,
+    user_id: Uuid,
+) -> ApiResult<Session> {
+    Ok(Session {
+        token: create_session(connection, keys, user_id)?,
+        user: load_user(connection, user_id)?,
+    })
+}
+
 pub async fn authenticate_token(state: &SharedState, token: &str) -> ApiResult<CurrentUser> {
     let keys = &state.session_keys;
     let claims = jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
@@ -76,4 +97,15 @@ pub async fn authenticate_token(state: &SharedState, token: &str) -> ApiResult<C
                 .ok_or_else(ApiError::unauthorized)
         })
         .await
+}
+
+pub fn delete_session(connection: &mut PgConnection, session_id: Uuid) -> QueryResult<()> {
+    diesel::delete(sessions::table.find(session_id))
+        .execute(connection)
+        .map(drop)
+}
+
+pub fn delete_expired_sessions(connection: &mut PgConnection) -> QueryResult<usize> {
+    diesel::delete(sessions::table.filter(sessions::expires_at.lt(diesel::dsl::now)))
+        .execute(connection)
 }

@@ -4,6 +4,7 @@
 
 use diesel::prelude::*;
 use diesel::sql_types::Integer;
+use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
 #[derive(Clone, Copy)]
@@ -14,6 +15,8 @@ pub enum Lock {
     VoterRolls,
     /// Exclusive to remove an administrator or an allowed domain, so that one always remains.
     Administration,
+    /// Exclusive to create an account whose address has the local part with this hash.
+    LocalPart(i32),
     /// Exclusive to change the election; shared to vote in it.
     Election(Uuid),
     /// Exclusive to shuffle and count the election's ballots.
@@ -21,6 +24,13 @@ pub enum Lock {
 }
 
 impl Lock {
+    pub fn for_local_part(local_part: &str) -> Self {
+        let digest = Sha256::digest(local_part);
+        Self::LocalPart(i32::from_be_bytes([
+            digest[0], digest[1], digest[2], digest[3],
+        ]))
+    }
+
     fn get_keys(self) -> (i32, i32) {
         // Two elections whose ids share these 32 random bits only wait for each other.
         let get_id_bits = |id: Uuid| id.as_fields().0.cast_signed();
@@ -28,6 +38,7 @@ impl Lock {
             Self::Migrations => (1, 0),
             Self::VoterRolls => (2, 0),
             Self::Administration => (3, 0),
+            Self::LocalPart(hash) => (9, hash),
             Self::Election(id) => (4, get_id_bits(id)),
             Self::Shuffle(id) => (5, get_id_bits(id)),
         }

@@ -26,6 +26,10 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 
 fn configure_routes(routes: &mut ServiceConfig) {
     crate::campus::configure_routes(routes);
+    crate::auth::configure_routes(routes);
+    crate::users::configure_routes(routes);
+    crate::profile_options::configure_routes(routes);
+    crate::admin::configure_routes(routes);
 }
 
 /// Binds `BIND_ADDRESS`. The returned server accepts connections once it is polled, and on SIGTERM

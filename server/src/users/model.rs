@@ -102,3 +102,13 @@ pub fn load_user(connection: &mut PgConnection, user_id: Uuid) -> QueryResult<Us
         .select(User::as_select())
         .get_result(connection)
 }
+
+/// Loads the user and blocks other changes to it until the transaction ends.
+pub fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> QueryResult<User> {
+    users::table
+        .find(user_id)
+        .filter(users::deleted_at.is_null())
+        .select(User::as_select())
+        .for_no_key_update()
+        .get_result(connection)
+}

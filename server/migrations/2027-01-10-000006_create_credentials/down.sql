@@ -1,0 +1,1 @@
+DROP TABLE passkey_challenges, passkeys, email_codes;

@@ -1,0 +1,7 @@
+//! The class years, departments and halls that profiles and eligibility filters choose from.
+
+pub mod model;
+mod routes;
+mod usage;
+
+pub use routes::configure_routes;

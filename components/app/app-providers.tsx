@@ -5,6 +5,7 @@ import * as SystemUI from "expo-system-ui";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { queryClient } from "@/api/query-client";
 import { ThemeScope } from "@/components/ui/theme-scope";
@@ -35,7 +36,13 @@ export function AppProviders({ children }: Readonly<{ children: ReactNode }>): R
           <ThemeProvider value={navigationTheme}>
             <ThemeScope>
               <StatusBar style={isDark ? "light" : "dark"} />
-              {children}
+              {/* In landscape the notch is at the side. Each screen handles its top and bottom. */}
+              <SafeAreaView
+                edges={["left", "right"]}
+                style={{ flex: 1, backgroundColor: background }}
+              >
+                {children}
+              </SafeAreaView>
               <ToastHost />
             </ThemeScope>
           </ThemeProvider>

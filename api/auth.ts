@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
+import { unlockApp } from "@/store/lock";
 import { endSession, useSessionStore, type SessionEndReason } from "@/store/session";
 
 import { api, getAuthorizationHeaders, readData } from "./client";
@@ -10,6 +11,7 @@ import type { Schemas } from "./types";
 export function startSession({ token, user }: Schemas["Session"]): void {
   // The route guards read the user as soon as the session exists.
   queryClient.setQueryData(meQuery.queryKey, user);
+  unlockApp();
   useSessionStore.setState({ session: { token, userId: user.id }, endReason: null });
 }
 
@@ -19,6 +21,16 @@ export async function signOut(reason: SessionEndReason = "signedOut"): Promise<v
   endSession(reason);
   // The token is erased either way, and an unrevoked session expires on its own.
   await api.POST("/auth/sign-out", { headers }).catch(() => undefined);
+}
+
+export function useDeleteAccount(onDeleted: () => void): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => api.DELETE("/me"),
+    onSuccess: () => {
+      endSession("signedOut");
+      onDeleted();
+    },
+  });
 }
 
 export function useRequestSignInCode(): UseMutationResult<Schemas["CodeSent"], Error, string> {

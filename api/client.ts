@@ -50,11 +50,13 @@ const sessionMiddleware: Middleware = {
   },
   async onResponse({ request, response }) {
     if (response.ok) return;
+    const body = await readErrorBody(response);
     // A late 401 for an earlier token must not end the session that replaced it.
     const isCurrentSession =
       request.headers.get("Authorization") === getAuthorizationHeaders().Authorization;
-    if (response.status === 401 && isCurrentSession) endSession("expired");
-    throw new ApiError(response.status, await readErrorBody(response));
+    // A 401 without the server's code comes from a proxy or a Wi-Fi login page.
+    if (body.code === "unauthorized" && isCurrentSession) endSession("expired");
+    throw new ApiError(response.status, body);
   },
 };
 

@@ -42,8 +42,8 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError
 }
 
 /** Returns text for the user. Only the server's messages are written for them. */
-export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : messages.common.unknownError;
+export function getErrorMessage(error: unknown, fallback = messages.common.unknownError): string {
+  return error instanceof ApiError ? error.message : fallback;
 }
 
 /** Puts the server's field errors on a form. Returns false when `error` has none. */

@@ -1,3 +1,4 @@
+import { useAlertLogStore } from "@/store/alert-log";
 import { eraseEndedDrafts, useBallotDraftStore } from "@/store/ballot-drafts";
 import { useSessionStore } from "@/store/session";
 import { useSettingsStore } from "@/store/settings";
@@ -9,6 +10,7 @@ export async function restoreState(): Promise<void> {
   await Promise.all([
     useSessionStore.persist.rehydrate(),
     useSettingsStore.persist.rehydrate(),
+    useAlertLogStore.persist.rehydrate(),
     useBallotDraftStore.persist.rehydrate(),
   ]);
   eraseEndedDrafts(Date.now());

@@ -1,8 +1,10 @@
-import { Stack } from "expo-router";
+import { Stack, type ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 
 import { AppProviders } from "@/components/app/app-providers";
+import { CrashScreen } from "@/components/app/crash-screen";
+import { LockGate } from "@/components/app/lock-gate";
 import { useAccess } from "@/hooks/use-access";
 import { useStartup } from "@/hooks/use-startup";
 
@@ -10,8 +12,6 @@ void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactElement {
   const access = useAccess();
-
-  useEffect(() => SplashScreen.hide(), []);
 
   return (
     <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
@@ -27,13 +27,29 @@ function RootStack(): ReactElement {
   );
 }
 
+/** Replaces this layout, so it brings its own providers. */
+export function ErrorBoundary(props: Readonly<ErrorBoundaryProps>): ReactElement {
+  return (
+    <AppProviders>
+      <CrashScreen {...props} />
+    </AppProviders>
+  );
+}
+
 export default function RootLayout(): ReactElement | null {
   const isRestored = useStartup();
+
+  useEffect(() => {
+    if (isRestored) SplashScreen.hide();
+  }, [isRestored]);
+
   if (!isRestored) return null;
 
   return (
     <AppProviders>
-      <RootStack />
+      <LockGate>
+        <RootStack />
+      </LockGate>
     </AppProviders>
   );
 }

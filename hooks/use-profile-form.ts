@@ -26,10 +26,10 @@ interface ProfileForm {
   control: Control<ProfileValues>;
   isDirty: boolean;
   isSaving: boolean;
-  submit: () => Promise<void>;
+  submit: (onSaved?: () => void) => Promise<void>;
 }
 
-export function useProfileForm(user: User, onSaved?: () => void): ProfileForm {
+export function useProfileForm(user: User): ProfileForm {
   const saveProfile = useSaveProfile();
   const { control, handleSubmit, setError, formState } = useForm<ProfileValues>({
     resolver: zodResolver(profileSchema),
@@ -42,7 +42,7 @@ export function useProfileForm(user: User, onSaved?: () => void): ProfileForm {
     },
   });
 
-  const submit = handleSubmit((values) =>
+  function saveValues(values: ProfileValues, onSaved?: () => void): void {
     saveProfile.mutate(
       {
         ...values,
@@ -56,8 +56,12 @@ export function useProfileForm(user: User, onSaved?: () => void): ProfileForm {
           if (!applyFieldErrors(error, setError)) showErrorToast(error);
         },
       },
-    ),
-  );
+    );
+  }
+
+  function submit(onSaved?: () => void): Promise<void> {
+    return handleSubmit((values) => saveValues(values, onSaved))();
+  }
 
   return { control, submit, isDirty: formState.isDirty, isSaving: saveProfile.isPending };
 }

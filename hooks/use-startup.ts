@@ -1,25 +1,30 @@
 import { useEffect, useState } from "react";
 
 import { persistCache } from "@/api/cache-persistence";
-import { startLiveUpdates } from "@/api/live";
 import { subscribeToDeviceState } from "@/api/query-client";
 import { restoreState } from "@/api/restore-state";
 import { useServices } from "@/services";
+import { subscribeToRelock } from "@/store/lock";
+
+import { useIsInBackground } from "./use-is-in-background";
 
 /** Restores stored state, then keeps the query cache stored and current. Returns true once restored. */
 export function useStartup(): boolean {
   const { crashReporter } = useServices();
   const [isRestored, setIsRestored] = useState(false);
+  // iOS mounts React for the background task too, when secure storage may be unreadable.
+  const shouldRestore = !useIsInBackground() && !isRestored;
 
   useEffect(() => {
+    if (!shouldRestore) return;
     void restoreState()
       .catch((error: unknown) => crashReporter.reportError(error))
       .finally(() => setIsRestored(true));
-  }, [crashReporter]);
+  }, [shouldRestore, crashReporter]);
 
   useEffect(() => (isRestored ? persistCache() : undefined), [isRestored]);
-  useEffect(() => (isRestored ? startLiveUpdates() : undefined), [isRestored]);
   useEffect(() => subscribeToDeviceState(), []);
+  useEffect(() => subscribeToRelock(), []);
 
   return isRestored;
 }

@@ -2,9 +2,19 @@ import { Redirect, Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useAccess } from "@/hooks/use-access";
+import { useAlertSync } from "@/hooks/use-alert-sync";
+import { useAlertTaps } from "@/hooks/use-alert-taps";
 import { usePendingLink } from "@/hooks/use-pending-link";
 
 export const unstable_settings = { anchor: "(tabs)" };
+
+export { CrashScreen as ErrorBoundary } from "@/components/app/crash-screen";
+
+function SignedInStack(): ReactElement {
+  useAlertSync();
+  useAlertTaps();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
 
 export default function SignedInLayout(): ReactElement {
   const access = useAccess();
@@ -12,5 +22,5 @@ export default function SignedInLayout(): ReactElement {
 
   if (access === "signedOut") return <Redirect href="/sign-in" />;
   if (access === "needsProfile") return <Redirect href="/profile-setup" />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <SignedInStack />;
 }

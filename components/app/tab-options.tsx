@@ -3,6 +3,10 @@ import type { BottomTabNavigationOptions } from "expo-router/js-tabs";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Tint } from "@/constants/colors";
+import { useColors } from "@/hooks/use-colors";
+import { messages } from "@/lib/i18n";
+
+const MAX_BADGE_COUNT = 99;
 
 type TabIconName = "file-tray" | "stats-chart" | "notifications" | "construct" | "person";
 
@@ -32,5 +36,15 @@ export function createTabOptions(
         {title}
       </Text>
     ),
+  };
+}
+
+export function useBadgeOptions(title: string, unreadCount: number): BottomTabNavigationOptions {
+  const colors = useColors();
+  if (unreadCount === 0) return {};
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadgeStyle: { backgroundColor: colors.dangerButton, color: colors.onColor },
+    tabBarAccessibilityLabel: `${title}, ${messages.notifications.unreadCount(unreadCount)}`,
   };
 }

@@ -17,6 +17,8 @@ import { TextField } from "@/components/ui/text-field";
 import { messages } from "@/lib/i18n";
 import { useSessionStore } from "@/store/session";
 
+import { PasskeyButton } from "./passkey-button";
+
 // The server decides which domains are allowed. This only catches text that is no address.
 const emailSchema = z.object({
   email: z
@@ -32,7 +34,7 @@ interface EmailStepProps {
 
 export function EmailStep({ defaultEmail, onCodeSent }: Readonly<EmailStepProps>): ReactElement {
   const config = useConfig().data;
-  const hasExpired = useSessionStore((state) => state.endReason === "expired");
+  const endReason = useSessionStore((state) => state.endReason);
   const requestCode = useRequestSignInCode();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailSchema),
@@ -58,7 +60,12 @@ export function EmailStep({ defaultEmail, onCodeSent }: Readonly<EmailStepProps>
             {messages.signIn.tagline(config?.universityName)}
           </Text>
         </View>
-        {hasExpired && <Banner icon="time-outline" message={messages.signIn.sessionExpired} />}
+        {endReason === "expired" && (
+          <Banner icon="time-outline" message={messages.signIn.sessionExpired} />
+        )}
+        {endReason === "locked" && (
+          <Banner icon="lock-closed-outline" message={messages.account.lock.stayedLocked} />
+        )}
         <TextField
           control={control}
           name="email"
@@ -78,6 +85,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: Readonly<EmailStepProps>
             isLoading={requestCode.isPending}
             onPress={submit}
           />
+          <PasskeyButton />
         </View>
       </View>
       {config && config.allowedDomains.length > 0 && (

@@ -7,6 +7,7 @@ import { useColors } from "@/hooks/use-colors";
 import { messages } from "@/lib/i18n";
 
 import { IconButton } from "./icon-button";
+import { PrivateView } from "./private-view";
 import { Text } from "./text";
 import { ThemeScope } from "./theme-scope";
 
@@ -38,27 +39,29 @@ export function BottomSheet({
     >
       <RNHostView matchContents={{ vertical: true }}>
         <View collapsable={false} accessibilityViewIsModal>
-          {/* The sheet is presented outside the root view, so it needs a scope of its own. */}
+          {/* The sheet is presented outside the root view, so it needs its own scope and cover. */}
           <ThemeScope>
-            <View className="flex-row items-center gap-2 pr-2 pb-1 pl-5 ios:pt-5">
-              <Text role="heading" variant="heading" className="flex-1">
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                color="secondary"
-                label={messages.common.close}
-                onPress={onClose}
-              />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              nestedScrollEnabled
-              style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}
-              contentContainerClassName="gap-3 px-5 pb-6"
-            >
-              {children}
-            </ScrollView>
+            <PrivateView>
+              <View className="flex-row items-center gap-2 pr-2 pb-1 pl-5 ios:pt-5">
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  color="secondary"
+                  label={messages.common.close}
+                  onPress={onClose}
+                />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                nestedScrollEnabled
+                style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}
+                contentContainerClassName="gap-3 px-5 pb-6"
+              >
+                {children}
+              </ScrollView>
+            </PrivateView>
           </ThemeScope>
         </View>
       </RNHostView>

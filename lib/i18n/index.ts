@@ -9,6 +9,7 @@ import { manage } from "./manage";
 import { notifications } from "./notifications";
 import { profileForm } from "./profile-form";
 import { results } from "./results";
+import { secrecy } from "./secrecy";
 import { signIn } from "./sign-in";
 import { turnout } from "./turnout";
 
@@ -25,6 +26,7 @@ export const messages = {
   notifications,
   profileForm,
   results,
+  secrecy,
   signIn,
   turnout,
 };

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { canManageElections, usePolledMe } from "@/api/me";
-import { createTabOptions } from "@/components/app/tab-options";
+import { useUnreadCount } from "@/api/notifications";
+import { createTabOptions, useBadgeOptions } from "@/components/app/tab-options";
 import { playHaptic } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
@@ -13,6 +14,7 @@ const titles = messages.common.tabs;
 export default function TabLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const user = usePolledMe().data;
+  const badgeOptions = useBadgeOptions(titles.notifications, useUnreadCount());
 
   return (
     <Tabs
@@ -30,7 +32,10 @@ export default function TabLayout(): ReactElement {
       />
       <Tabs.Screen
         name="notifications"
-        options={createTabOptions(titles.notifications, "notifications", "purple")}
+        options={{
+          ...createTabOptions(titles.notifications, "notifications", "purple"),
+          ...badgeOptions,
+        }}
       />
       <Tabs.Protected guard={canManageElections(user)}>
         <Tabs.Screen

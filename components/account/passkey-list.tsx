@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from "react";
+
+import { useRemovePasskey, type Passkey } from "@/api/passkeys";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row, RowGroup } from "@/components/ui/row";
+import { showToast } from "@/components/ui/toast";
+import { useCampusTime } from "@/hooks/use-campus-time";
+import { messages } from "@/lib/i18n";
+
+const text = messages.account.passkeys;
+
+export function PasskeyList({ passkeys }: Readonly<{ passkeys: Passkey[] }>): ReactElement {
+  const { formatDate } = useCampusTime();
+  const removePasskey = useRemovePasskey();
+  // The selection outlives the sheet, whose text must not change while it slides away.
+  const [selected, setSelected] = useState<Passkey>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function describePasskey({ createdAt, lastUsedAt }: Passkey): string {
+    const usage = lastUsedAt ? text.lastUsedOn(formatDate(lastUsedAt)) : text.neverUsed;
+    return `${text.addedOn(formatDate(createdAt))} · ${usage}`;
+  }
+
+  function askToRemove(passkey: Passkey): void {
+    removePasskey.reset();
+    setSelected(passkey);
+    setIsSheetOpen(true);
+  }
+
+  function removeSelected(): void {
+    if (!selected) return;
+    removePasskey.mutate(selected.id, {
+      onSuccess: () => {
+        setIsSheetOpen(false);
+        showToast(text.removed);
+      },
+    });
+  }
+
+  return (
+    <>
+      <RowGroup title={text.listTitle}>
+        {passkeys.map((passkey) => (
+          <Row
+            key={passkey.id}
+            icon="key"
+            tint="orange"
+            label={passkey.name}
+            description={describePasskey(passkey)}
+            trailing={
+              <IconButton
+                icon="trash-outline"
+                size={20}
+                color="danger"
+                label={text.removeNamed(passkey.name)}
+                onPress={() => askToRemove(passkey)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onConfirm={removeSelected}
+        title={text.removeTitle}
+        message={text.removeMessage(selected?.name ?? "")}
+        confirmLabel={text.remove}
+        isDestructive
+        isLoading={removePasskey.isPending}
+        error={removePasskey.error}
+      />
+    </>
+  );
+}

@@ -6,7 +6,7 @@ import {
   removeTriggers,
   useAlertLogStore,
 } from "@/store/alert-log";
-import { getSessionToken } from "@/store/session";
+import { getSessionToken, useSessionStore } from "@/store/session";
 import { useSettingsStore } from "@/store/settings";
 
 import type { Schemas } from "./types";
@@ -111,4 +111,11 @@ export function stopAlerts(): Promise<void> {
 
 export function startBackgroundTask(): Promise<void> {
   return enqueueOperation(() => getServices().backgroundTask.register());
+}
+
+/** Returns the cleanup. */
+export function stopAlertsOnSessionEnd(): () => void {
+  return useSessionStore.subscribe((state, previous) => {
+    if (previous.session && !state.session) void stopAlerts();
+  });
 }

@@ -6,19 +6,22 @@ import { getServices, type NotificationKind } from "@/services";
 import { updateSettings } from "@/store/settings";
 
 import { api, readData } from "./client";
+import { electionKeys } from "./elections";
 import { meQuery } from "./me";
 import { queryClient } from "./query-client";
 import type { Schemas } from "./types";
 
 const DEVICE_TOKEN_KEY = "device-token";
-const MUTE_MUTATION_KEY = ["muted-kinds"];
+
+export const MUTED_KINDS_MUTATION_KEY = ["muted-kinds"];
 
 export async function fetchAlertSchedule(): Promise<Schemas["PlannedAlert"][]> {
   return (await readData(api.GET("/me/alert-schedule"))).items;
 }
 
 export const alertScheduleQuery = queryOptions({
-  queryKey: ["alert-schedule"],
+  // Whatever changes an election or who can vote in it invalidates this key too.
+  queryKey: [...electionKeys.all, "alert-schedule"],
   queryFn: fetchAlertSchedule,
   // A stored schedule would bring back triggers that the background task has since cancelled.
   meta: { isPersisted: false },
@@ -31,12 +34,12 @@ export async function registerDevice(): Promise<void> {
   await api.PUT("/devices", { body: { token, platform: Platform.OS } });
 }
 
-/** Applies the muted kinds on this phone at once, and reverts to the server's if the save fails. */
+/** Applies the muted kinds on this phone at once. After a failure, useAlertSync reverts them. */
 export function useSaveMutedKinds(
   onError: (error: Error) => void,
 ): UseMutationResult<Schemas["NotificationSettings"], Error, NotificationKind[]> {
   return useMutation({
-    mutationKey: MUTE_MUTATION_KEY,
+    mutationKey: MUTED_KINDS_MUTATION_KEY,
     // Each request replaces the whole list, so they must reach the server in order.
     scope: { id: "muted-kinds" },
     mutationFn: (mutedKinds) =>
@@ -49,5 +52,3 @@ export function useSaveMutedKinds(
     },
   });
 }
-
-export const mutedKindsMutationFilter = { mutationKey: MUTE_MUTATION_KEY };

@@ -32,8 +32,22 @@ export function useUnreadCount(): number {
   return useNotifications().data?.pages[0]?.unreadCount ?? 0;
 }
 
-export function refetchNotifications(): Promise<void> {
+function refetchNotifications(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: notificationsQuery.queryKey });
+}
+
+/** Adds a live notification without a request, since a whole campus can receive one at once. */
+export function addToInbox(notification: Schemas["Notification"]): void {
+  const { queryKey } = notificationsQuery;
+  const data = queryClient.getQueryData(queryKey);
+  const [firstPage, ...laterPages] = data?.pages ?? [];
+  if (!data || !firstPage || queryClient.isFetching({ queryKey }) > 0) {
+    void refetchNotifications();
+  } else if (!firstPage.items.some(({ id }) => id === notification.id)) {
+    const items = [notification, ...firstPage.items];
+    const pages = [{ ...firstPage, items, unreadCount: firstPage.unreadCount + 1 }, ...laterPages];
+    queryClient.setQueryData(queryKey, { ...data, pages });
+  }
 }
 
 /** Marks one cached notification as read, or all of them when `id` is null. */

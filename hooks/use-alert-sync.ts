@@ -1,13 +1,13 @@
 import { useIsMutating, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { reconcileTriggers, startBackgroundTask, stopAlerts } from "@/api/alert-delivery";
-import { alertScheduleQuery, mutedKindsMutationFilter, registerDevice } from "@/api/alerts";
+import { displayAlertOnce, reconcileTriggers, startBackgroundTask } from "@/api/alert-delivery";
+import { alertScheduleQuery, MUTED_KINDS_MUTATION_KEY, registerDevice } from "@/api/alerts";
+import { liveClient } from "@/api/live";
 import { useMe } from "@/api/me";
-import { useNotifications } from "@/api/notifications";
+import { addToInbox, useNotifications } from "@/api/notifications";
 import { useAlertLogStore } from "@/store/alert-log";
 import { useIsOffline } from "@/store/connection";
-import { useSessionStore } from "@/store/session";
 import { updateSettings } from "@/store/settings";
 
 import { useIsInBackground } from "./use-is-in-background";
@@ -21,18 +21,13 @@ function useDeviceRegistration(): void {
     if (!isOffline) registerDevice().catch(() => undefined);
   }, [isOffline]);
 
-  useEffect(() => {
-    void startBackgroundTask();
-    return useSessionStore.subscribe(({ session }) => {
-      if (!session) void stopAlerts();
-    });
-  }, []);
+  useEffect(() => void startBackgroundTask(), []);
 }
 
 /** The server's list wins, except while a change made on this phone is being saved. */
 function useMutedKindsSync(): void {
   const mutedKinds = useMe().data?.mutedKinds;
-  const isSaving = useIsMutating(mutedKindsMutationFilter) > 0;
+  const isSaving = useIsMutating({ mutationKey: MUTED_KINDS_MUTATION_KEY }) > 0;
 
   useEffect(() => {
     if (mutedKinds && !isSaving) updateSettings({ mutedKinds });
@@ -46,6 +41,18 @@ function useTriggerSync(): void {
   useEffect(() => {
     if (schedule) void reconcileTriggers(schedule);
   }, [schedule, dataUpdatedAt, permission]);
+}
+
+function useLiveAlerts(): void {
+  useEffect(
+    () =>
+      liveClient.subscribe((event) => {
+        if (event.type !== "notification") return;
+        addToInbox(event.notification);
+        void displayAlertOnce(event.notification);
+      }),
+    [],
+  );
 }
 
 /** What the tab badge has already counted needs no alert from the background task. */
@@ -63,5 +70,6 @@ export function useAlertSync(): void {
   useDeviceRegistration();
   useMutedKindsSync();
   useTriggerSync();
+  useLiveAlerts();
   useListedNotificationLog();
 }

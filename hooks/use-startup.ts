@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 
+import { stopAlertsOnSessionEnd } from "@/api/alert-delivery";
 import { persistCache } from "@/api/cache-persistence";
+import { startLiveUpdates } from "@/api/live";
 import { subscribeToDeviceState } from "@/api/query-client";
 import { restoreState } from "@/api/restore-state";
 import { useServices } from "@/services";
@@ -23,7 +25,9 @@ export function useStartup(): boolean {
   }, [shouldRestore, crashReporter]);
 
   useEffect(() => (isRestored ? persistCache() : undefined), [isRestored]);
+  useEffect(() => (isRestored ? startLiveUpdates() : undefined), [isRestored]);
   useEffect(() => subscribeToDeviceState(), []);
+  useEffect(() => stopAlertsOnSessionEnd(), []);
   useEffect(() => subscribeToRelock(), []);
 
   return isRestored;

@@ -5,6 +5,7 @@ import { View } from "react-native-css/components";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
 import type { Election } from "@/api/types";
+import { AlertOffer } from "@/components/notifications/permission-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card, Divider } from "@/components/ui/card";
@@ -109,6 +110,7 @@ export function Receipt({ election, outcome }: Readonly<ReceiptProps>): ReactEle
           <Banner icon="information-circle-outline" message={text.receiptRecovered} />
         )}
         <ReceiptCard receiptCode={election.receiptCode} />
+        <AlertOffer />
       </View>
     </Page>
   );

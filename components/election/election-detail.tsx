@@ -5,6 +5,7 @@ import { View } from "react-native-css/components";
 import { useConfig } from "@/api/config";
 import { useElection } from "@/api/elections";
 import type { Election } from "@/api/types";
+import { AlertOffer } from "@/components/notifications/permission-banner";
 import { Note } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineBanner } from "@/components/ui/offline-banner";
@@ -55,6 +56,7 @@ export function ElectionDetail({ election }: Readonly<{ election: Election }>): 
       </View>
       <PageTitle title={election.title} subtitle={election.description} />
       <ElectionFacts election={election} />
+      {election.votingState === "notOpenYet" && <AlertOffer />}
       {election.updates.length > 0 && <ElectionUpdates updates={election.updates} />}
       {election.questions.map((question) => (
         <QuestionSection key={question.id} electionId={election.id} question={question} />

@@ -2,7 +2,6 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { View } from "react-native-css/components";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/hooks/use-colors";
 import { joinClassNames } from "@/lib/class-names";
@@ -26,17 +25,5 @@ export function Gradient({ children, className }: Readonly<GradientProps>): Reac
       />
       {children}
     </View>
-  );
-}
-
-/** A gradient that extends under the status bar. The next card overlaps it with `-mt-10`. */
-export function GradientHeader({ children }: Readonly<{ children: ReactNode }>): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <Gradient>
-      <View className="px-6 pb-18" style={{ paddingTop: insets.top + 32 }}>
-        {children}
-      </View>
-    </Gradient>
   );
 }

@@ -4,6 +4,7 @@ use std::net::SocketAddr;
 
 use actix_web::dev::Server;
 
+use crate::ballots::key_fingerprint::verify_ballot_key;
 use crate::config::Config;
 use crate::state::{AppState, SharedState};
 use crate::{db, http};
@@ -16,8 +17,9 @@ pub struct Instance {
 }
 
 pub fn start_instance(config: Config) -> anyhow::Result<Instance> {
-    db::connect_and_migrate(&config.database_url)?;
+    let mut connection = db::connect_and_migrate(&config.database_url)?;
     let state = SharedState::new(AppState::new(config)?);
+    verify_ballot_key(&mut connection, &state.ballot_keys)?;
     let (server, address) = http::bind_server(state.clone())?;
     Ok(Instance {
         state,

@@ -1,6 +1,7 @@
 pub mod admin;
 pub mod audit;
 pub mod auth;
+pub mod ballots;
 pub mod blt;
 pub mod campus;
 pub mod config;

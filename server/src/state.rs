@@ -8,6 +8,7 @@ use crate::auth::session::SessionKeys;
 use crate::config::Config;
 use crate::db::Database;
 use crate::elections::content::ContentCache;
+use crate::elections::current::TransitionGates;
 use crate::error::ApiResult;
 use crate::keys::{BallotKeys, KeyedHasher};
 use crate::mail::Mailer;
@@ -21,6 +22,7 @@ pub struct AppState {
     pub code_hasher: KeyedHasher,
     pub mailer: Mailer,
     pub content_cache: ContentCache,
+    pub transition_gates: TransitionGates,
     database: Database,
 }
 
@@ -32,6 +34,7 @@ impl AppState {
             code_hasher: KeyedHasher::derive(&config.session_key, "email code"),
             mailer: Mailer::start(&config.smtp_url)?,
             content_cache: ContentCache::default(),
+            transition_gates: TransitionGates::default(),
             database: Database::new(&config.database_url, config.database_pool_size),
             config,
         })

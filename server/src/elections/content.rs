@@ -82,6 +82,17 @@ pub struct Question {
     pub candidates: Vec<Candidate>,
 }
 
+impl Question {
+    pub fn is_yes_no(&self) -> bool {
+        let has_kind = |kind| {
+            self.candidates
+                .iter()
+                .any(|candidate| candidate.kind == kind)
+        };
+        has_kind(CandidateKind::Yes) && has_kind(CandidateKind::No)
+    }
+}
+
 #[derive(Queryable, Selectable, Insertable)]
 #[diesel(table_name = questions)]
 pub(super) struct QuestionRow {

@@ -8,20 +8,20 @@ use serde_json::error::Category;
 use crate::error::ApiError;
 
 /// Holds a ballot that ranks every candidate of the largest election.
-const DEFAULT_JSON_LIMIT_BYTES: usize = 1024 * 1024;
+const JSON_LIMIT_BYTES: usize = 1024 * 1024;
 
 pub fn configure_extractors(config: &mut ServiceConfig) {
     config
-        .app_data(create_json_config(DEFAULT_JSON_LIMIT_BYTES))
+        .app_data(create_json_config())
         .app_data(PathConfig::default().error_handler(|_, _| ApiError::not_found().into()))
         .app_data(QueryConfig::default().error_handler(|error, _| {
             ApiError::invalid("invalid_input", format!("The address isn't valid: {error}")).into()
         }));
 }
 
-pub fn create_json_config(limit_bytes: usize) -> JsonConfig {
+fn create_json_config() -> JsonConfig {
     JsonConfig::default()
-        .limit(limit_bytes)
+        .limit(JSON_LIMIT_BYTES)
         .error_handler(|error, _| convert_json_error(&error).into())
 }
 

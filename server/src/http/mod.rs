@@ -1,10 +1,11 @@
 //! The HTTP server.
 
 mod extractor_errors;
+mod large_json;
 mod openapi;
 mod request_log;
 
-pub use extractor_errors::create_json_config;
+pub use large_json::read_large_json;
 pub use openapi::export_openapi;
 
 use std::net::SocketAddr;
@@ -25,7 +26,9 @@ use crate::state::SharedState;
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 
 fn configure_routes(routes: &mut ServiceConfig) {
+    crate::ballots::configure_routes(routes);
     crate::campus::configure_routes(routes);
+    crate::elections::configure_routes(routes);
     crate::auth::configure_routes(routes);
     crate::users::configure_routes(routes);
     crate::profile_options::configure_routes(routes);

@@ -1,0 +1,36 @@
+use anyhow::ensure;
+use diesel::dsl::exists;
+use diesel::prelude::*;
+
+use crate::db::locks::{Lock, lock_exclusive};
+use crate::elections::model::ElectionStatus;
+use crate::keys::BallotKeys;
+use crate::schema::{ballot_key, elections, pending_ballots};
+
+/// Stores the fingerprint of `BALLOT_KEY`, unless stored data still depends on another key.
+pub fn verify_ballot_key(connection: &mut PgConnection, keys: &BallotKeys) -> anyhow::Result<()> {
+    let fingerprint = keys.fingerprint.as_slice();
+    connection.transaction(|connection| {
+        lock_exclusive(connection, Lock::VoterRolls)?;
+        let has_other_key =
+            exists(ballot_key::table.filter(ballot_key::fingerprint.ne(fingerprint)));
+        let has_open_election =
+            exists(elections::table.filter(elections::status.eq(ElectionStatus::Open)));
+        let has_pending_ballot = exists(pending_ballots::table.select(pending_ballots::id));
+        let is_other_key_in_use: bool =
+            diesel::select(has_other_key.and(has_open_election.or(has_pending_ballot)))
+                .get_result(connection)?;
+        ensure!(
+            !is_other_key_in_use,
+            "BALLOT_KEY differs from the key of an election that is open or has pending ballots; \
+             start with that key until the election is closed and counted"
+        );
+        diesel::insert_into(ballot_key::table)
+            .values(ballot_key::fingerprint.eq(fingerprint))
+            .on_conflict(ballot_key::id)
+            .do_update()
+            .set(ballot_key::fingerprint.eq(fingerprint))
+            .execute(connection)?;
+        Ok(())
+    })
+}

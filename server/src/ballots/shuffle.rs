@@ -1,0 +1,126 @@
+//! Moves pending ballots into `ballots`, in batches and in random order.
+
+use diesel::dsl::now;
+use diesel::prelude::*;
+use rand::seq::SliceRandom;
+use uuid::Uuid;
+
+use super::pending::decrypt_ballot;
+use crate::db::locks::{Lock, lock_exclusive};
+use crate::elections::content::ElectionContent;
+use crate::elections::model::{ElectionStatus, load_election};
+use crate::error::ApiResult;
+use crate::schema::{ballots, elections, pending_ballots};
+use crate::state::AppState;
+
+/// SQL shows whose ballots a batch held, and a small batch is often unanimous. So a live election
+/// waits for this many pending ballots,
+pub const LIVE_BATCH_THRESHOLD: usize = 30;
+/// and keeps this many back, which is then the smallest size of its last batch.
+const LIVE_RETAINED_COUNT: usize = 10;
+
+#[derive(Insertable)]
+#[diesel(table_name = ballots, treat_none_as_default_value = false)]
+struct NewBallot<'a> {
+    id: Uuid,
+    election_id: Uuid,
+    choices: &'a [Uuid],
+}
+
+/// Shuffles one batch of a `live` election, if enough ballots are pending. Call it in a transaction.
+pub fn shuffle_live_batch(
+    connection: &mut PgConnection,
+    state: &AppState,
+    id: Uuid,
+) -> ApiResult<()> {
+    lock_exclusive(connection, Lock::Shuffle(id))?;
+    let election = load_election(connection, id)?;
+    let pending = load_pending_ballots(connection, id)?;
+    if election.status != ElectionStatus::Open || pending.len() < LIVE_BATCH_THRESHOLD {
+        return Ok(());
+    }
+    let content = state.content_cache.load(connection, id, election.version)?;
+    let _batch = shuffle_pending_ballots(
+        connection,
+        state,
+        id,
+        &content,
+        pending,
+        LIVE_RETAINED_COUNT,
+    )?;
+    Ok(())
+}
+
+/// Shuffles the last ballots of a closed election and stores its result. Call it in a transaction.
+pub fn count_closed_election(
+    connection: &mut PgConnection,
+    state: &AppState,
+    id: Uuid,
+) -> ApiResult<()> {
+    lock_exclusive(connection, Lock::Shuffle(id))?;
+    let election = load_election(connection, id)?;
+    if election.status != ElectionStatus::Closed || election.counted_at.is_some() {
+        return Ok(());
+    }
+    let content = state.content_cache.load(connection, id, election.version)?;
+    let pending = load_pending_ballots(connection, id)?;
+    shuffle_pending_ballots(connection, state, id, &content, pending, 0)?;
+    diesel::update(elections::table.find(id))
+        .set(elections::counted_at.eq(now))
+        .execute(connection)?;
+    tracing::info!(election_id = %id, "election counted");
+    Ok(())
+}
+
+/// A pending ballot's id and ciphertext.
+type PendingBallot = (i64, Vec<u8>);
+
+fn load_pending_ballots(
+    connection: &mut PgConnection,
+    election_id: Uuid,
+) -> QueryResult<Vec<PendingBallot>> {
+    pending_ballots::table
+        .filter(pending_ballots::election_id.eq(election_id))
+        .select((pending_ballots::id, pending_ballots::ciphertext))
+        .load(connection)
+}
+
+/// Moves all but a random `retained_count` of `pending`, and returns the choices of the moved ballots.
+fn shuffle_pending_ballots(
+    connection: &mut PgConnection,
+    state: &AppState,
+    election_id: Uuid,
+    content: &ElectionContent,
+    mut pending: Vec<PendingBallot>,
+    retained_count: usize,
+) -> ApiResult<Vec<Vec<Uuid>>> {
+    pending.shuffle(&mut rand::rng());
+    pending.truncate(pending.len() - retained_count);
+
+    // Sorted, because a statement log would otherwise pair these ids with the inserted ballots.
+    let mut pending_ids: Vec<i64> = pending.iter().map(|(id, _)| *id).collect();
+    pending_ids.sort_unstable();
+    diesel::delete(pending_ballots::table)
+        .filter(pending_ballots::election_id.eq(election_id))
+        .filter(pending_ballots::id.eq_any(pending_ids))
+        .execute(connection)?;
+
+    let batch = pending
+        .into_iter()
+        .map(|(_, ciphertext)| {
+            decrypt_ballot(&state.ballot_keys, election_id, content, &ciphertext)
+        })
+        .collect::<ApiResult<Vec<_>>>()?;
+    let rows: Vec<_> = batch
+        .iter()
+        .map(|choices| NewBallot {
+            id: Uuid::new_v4(),
+            election_id,
+            choices,
+        })
+        .collect();
+    diesel::copy_from(ballots::table)
+        .from_insertable(rows)
+        .execute(connection)?;
+    Ok(batch)
+}

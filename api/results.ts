@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { api, readData } from "./client";
+import { electionKeys } from "./elections";
+import { queryClient } from "./query-client";
 import type { ElectionSummary, Results, Schemas } from "./types";
 
 /** The breakdown has no live event, so it is polled while the election is open. */
@@ -28,6 +30,14 @@ export function useTurnoutBreakdown({
     queryKey: resultsKeys.breakdown(id),
     queryFn: () => readData(api.GET("/elections/{id}/turnout", { params: { path: { id } } })),
     refetchInterval: status === "open" && BREAKDOWN_POLL_INTERVAL_MS,
+  });
+}
+
+/** Refetches whatever is on screen of one election: its detail, results and turnout. */
+export function refetchElection(id: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    queryKey: electionKeys.all,
+    predicate: ({ queryKey }) => queryKey.includes(id),
   });
 }
 

@@ -31,3 +31,14 @@ export function getInitials(name: string): string {
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
   return initials.join("").toUpperCase();
 }
+
+const voteFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 5 });
+
+/**
+ * Formats votes, which have up to five decimals under STV. Two are kept, by truncation, so that a
+ * total just under the quota never appears to reach it.
+ */
+export function formatVotes(votes: number): string {
+  const text = voteFormat.format(votes);
+  return votes < 0.01 ? text : text.replace(/(\.\d\d)\d+$/, "$1");
+}

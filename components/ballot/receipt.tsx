@@ -1,4 +1,3 @@
-import * as Clipboard from "expo-clipboard";
 import { router } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native-css/components";
@@ -9,11 +8,11 @@ import { AlertOffer } from "@/components/notifications/permission-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card, Divider } from "@/components/ui/card";
+import { copyText } from "@/components/ui/copy-text";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { showErrorToast, showToast } from "@/components/ui/toast";
 import { ANIMATION_DURATION_MS, BAR_MAX_FONT_SCALE } from "@/constants/layout";
 import { announceMessage } from "@/lib/feedback";
 import { formatReceiptCode } from "@/lib/format";
@@ -22,10 +21,6 @@ import { messages } from "@/lib/i18n";
 const text = messages.ballot;
 
 function ReceiptCard({ receiptCode }: Readonly<{ receiptCode: string }>): ReactElement {
-  function copyReceiptCode(): void {
-    Clipboard.setStringAsync(receiptCode).then(() => showToast(text.receiptCopied), showErrorToast);
-  }
-
   return (
     <Card className="items-center gap-2">
       <Text variant="callout" color="secondary">
@@ -45,7 +40,7 @@ function ReceiptCard({ receiptCode }: Readonly<{ receiptCode: string }>): ReactE
         icon="copy-outline"
         label={messages.common.copy}
         accessibilityLabel={text.copyReceipt}
-        onPress={copyReceiptCode}
+        onPress={() => copyText(receiptCode, text.receiptCopied)}
       />
       <Divider className="my-2 self-stretch" />
       <Text variant="caption" color="secondary" className="text-center">

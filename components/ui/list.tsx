@@ -19,6 +19,7 @@ interface ListProps<Item> extends Pick<
   "data" | "renderItem" | "keyExtractor" | "getItemType" | "extraData"
 > {
   header?: ReactNode;
+  footer?: ReactNode;
   /** Shown while `data` has no items: usually a QueryState. */
   empty?: ReactElement;
   onRefresh?: RefreshHandler;
@@ -33,6 +34,7 @@ function ItemGap(): ReactElement {
 /** A virtualized list of cards that fills a TabScreen or a Page with `isScrollable={false}`. */
 export function List<Item>({
   header,
+  footer,
   empty,
   onRefresh,
   pagination,
@@ -61,6 +63,8 @@ export function List<Item>({
           <View className="pt-4">
             <ActivityIndicator aria-label={messages.common.loading} color={colors.secondary} />
           </View>
+        ) : footer ? (
+          <View className="gap-3 pt-3">{footer}</View>
         ) : null
       }
     />

@@ -26,6 +26,18 @@ const developmentModules = {
   message: "Production code must not import from dev/, e2e/ or test/.",
 };
 
+// These work in the preview and in Jest, but not on a phone.
+const BROWSER_GLOBALS = ["crypto", "document", "localStorage", "window"];
+const MISSING_INTL_CLASSES = [
+  "DisplayNames",
+  "DurationFormat",
+  "ListFormat",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+];
+const HERMES_MESSAGE = "Hermes, the phone's JavaScript engine, cannot be relied on to have it.";
+
 module.exports = defineConfig([
   globalIgnores(["server", "**/dist", "**/.expo", "android", "ios", "api/schema.d.ts"]),
   expoConfig,
@@ -49,6 +61,16 @@ module.exports = defineConfig([
       "@typescript-eslint/no-restricted-imports": [
         "error",
         { paths: [unstyledComponents], patterns: [developmentModules] },
+      ],
+      "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: HERMES_MESSAGE },
+        ...MISSING_INTL_CLASSES.map((property) => ({
+          object: "Intl",
+          property,
+          message: HERMES_MESSAGE,
+        })),
       ],
     },
   },

@@ -27,6 +27,9 @@ pub struct Config {
     pub campus_time_zone: Tz,
     pub bind_address: SocketAddr,
     pub cors_origin: Option<HttpUrl>,
+    pub ios_app_id: Option<String>,
+    pub android_package: Option<String>,
+    pub android_fingerprints: Vec<CertificateFingerprint>,
 }
 
 impl Config {
@@ -47,6 +50,9 @@ impl Config {
                 .get("BIND_ADDRESS")?
                 .unwrap_or(DEFAULT_BIND_ADDRESS.into()),
             cors_origin: variables.get("CORS_ORIGIN")?,
+            ios_app_id: variables.get("IOS_APP_ID")?,
+            android_package: variables.get("ANDROID_PACKAGE")?,
+            android_fingerprints: variables.get_list("ANDROID_CERT_FINGERPRINTS")?,
         })
     }
 }
@@ -68,6 +74,15 @@ impl Variables {
             .filter(|value| !value.is_empty())
             .map(T::from_str)
             .transpose()
+            .map_err(|error| anyhow!("{name} is invalid: {error}"))
+    }
+
+    /// Parses a comma-separated list.
+    pub fn get_list<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Vec<T>> {
+        let text: String = self.get(name)?.unwrap_or_default();
+        text.split_terminator(',')
+            .map(|item| item.trim().parse())
+            .collect::<Result<_, _>>()
             .map_err(|error| anyhow!("{name} is invalid: {error}"))
     }
 
@@ -98,6 +113,26 @@ impl FromStr for SecretKey {
 impl fmt::Debug for SecretKey {
     fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
         formatter.write_str("SecretKey(redacted)")
+    }
+}
+
+/// The SHA-256 digest of an Android signing certificate, written as `keytool` prints it.
+#[derive(Clone)]
+pub struct CertificateFingerprint(pub [u8; 32]);
+
+impl FromStr for CertificateFingerprint {
+    type Err = anyhow::Error;
+
+    fn from_str(text: &str) -> anyhow::Result<Self> {
+        hex::FromHex::from_hex(text.replace(':', ""))
+            .map(Self)
+            .map_err(|_| anyhow!("expected SHA-256 fingerprints of 32 hex bytes, like 14:6D:E9:…"))
+    }
+}
+
+impl Display for CertificateFingerprint {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        formatter.write_str(&self.0.map(|byte| format!("{byte:02X}")).join(":"))
     }
 }
 

@@ -4,6 +4,7 @@ use std::sync::Arc;
 
 use diesel::prelude::*;
 
+use crate::auth::passkeys::relying_party::RelyingParty;
 use crate::auth::session::SessionKeys;
 use crate::config::Config;
 use crate::db::Database;
@@ -21,6 +22,7 @@ pub struct AppState {
     pub session_keys: SessionKeys,
     pub code_hasher: KeyedHasher,
     pub mailer: Mailer,
+    pub relying_party: RelyingParty,
     pub content_cache: ContentCache,
     pub transition_gates: TransitionGates,
     database: Database,
@@ -33,6 +35,7 @@ impl AppState {
             session_keys: SessionKeys::derive(&config.session_key)?,
             code_hasher: KeyedHasher::derive(&config.session_key, "email code"),
             mailer: Mailer::start(&config.smtp_url)?,
+            relying_party: RelyingParty::new(&config)?,
             content_cache: ContentCache::default(),
             transition_gates: TransitionGates::default(),
             database: Database::new(&config.database_url, config.database_pool_size),

@@ -4,10 +4,12 @@ pub mod admission;
 pub mod code;
 mod code_routes;
 pub mod current_user;
+pub mod passkeys;
 pub mod session;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     code_routes::configure_routes(routes);
+    passkeys::configure_routes(routes);
 }

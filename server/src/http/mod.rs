@@ -4,9 +4,11 @@ mod extractor_errors;
 mod large_json;
 mod openapi;
 mod request_log;
+mod upload;
 
 pub use large_json::read_large_json;
 pub use openapi::export_openapi;
+pub use upload::{BinaryFile, FileUpload};
 
 use std::net::SocketAddr;
 
@@ -33,6 +35,9 @@ fn configure_routes(routes: &mut ServiceConfig) {
     crate::users::configure_routes(routes);
     crate::profile_options::configure_routes(routes);
     crate::admin::configure_routes(routes);
+    crate::audit::configure_routes(routes);
+    crate::photos::configure_routes(routes);
+    crate::app_association::configure_routes(routes);
 }
 
 /// Binds `BIND_ADDRESS`. The returned server accepts connections once it is polled, and on SIGTERM

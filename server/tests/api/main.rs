@@ -3,5 +3,6 @@
 // `allow-unwrap-in-tests` does not cover helper functions.
 #![allow(clippy::unwrap_used)]
 
+mod accounts;
 mod campus;
 mod support;

@@ -11,7 +11,7 @@ use hustings_server::state::SharedState;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{Client, TestDatabase};
+use super::{Client, Inbox, TestDatabase};
 
 const CAMPUS_SQL: &str = "
     INSERT INTO allowed_domains VALUES ('example.edu'), ('student.example.edu');
@@ -26,6 +26,7 @@ pub struct TestServer {
     pub anonymous: Client,
     pub state: SharedState,
     pub database: TestDatabase,
+    pub inbox: Inbox,
     handle: ServerHandle,
     user_count: Cell<u32>,
 }
@@ -49,8 +50,21 @@ pub fn create_variables(database_url: &str) -> HashMap<String, String> {
 
 impl TestServer {
     pub async fn start() -> Self {
+        Self::start_with(&[]).await
+    }
+
+    /// `overrides` are environment variables by name.
+    pub async fn start_with(overrides: &[(&str, &str)]) -> Self {
         let database = TestDatabase::create();
-        let variables = create_variables(&database.url).into_iter().collect();
+        let inbox = Inbox::start();
+        let mut variables = create_variables(&database.url);
+        variables.insert("SMTP_URL".to_owned(), inbox.get_url());
+        variables.extend(
+            overrides
+                .iter()
+                .map(|&(name, value)| (name.into(), value.into())),
+        );
+        let variables = variables.into_iter().collect();
         let instance = start_instance(Config::read(&variables).unwrap()).unwrap();
         let handle = instance.server.handle();
         actix_web::rt::spawn(instance.server);
@@ -59,6 +73,7 @@ impl TestServer {
             anonymous: Client::new(format!("http://{}", instance.address)),
             state: instance.state,
             database,
+            inbox,
             handle,
             user_count: Cell::new(0),
         }

@@ -1,7 +1,7 @@
 use std::collections::HashMap;
 
 use actix_web::get;
-use actix_web::web::{Json, Query};
+use actix_web::web::{Json, Path, Query};
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use serde::Serialize;
@@ -10,7 +10,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::AuditAction;
-use crate::auth::current_user::Admin;
+use crate::auth::current_user::{Admin, CurrentUser};
+use crate::elections::access::require_manager;
+use crate::elections::current::run_with_election;
 use crate::error::ApiResult;
 use crate::pagination::{PAGE_QUERY_LIMIT, PageQuery, finish_page};
 use crate::schema::{audit_events, users};
@@ -19,7 +21,9 @@ use crate::state::SharedState;
 const DELETED_USER_NAME: &str = "Deleted account";
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
-    routes.service(list_campus_audit_events);
+    routes
+        .service(list_campus_audit_events)
+        .service(list_election_audit_events);
 }
 
 #[derive(Serialize, ToSchema)]
@@ -71,6 +75,24 @@ async fn list_campus_audit_events(
         .run_query(move |connection, _| load_page(connection, None, cursor))
         .await
         .map(Json)
+}
+
+/// An election's events, newest first. For its managers.
+#[utoipa::path(params(PageQuery), responses((status = 200, body = AuditPage)))]
+#[get("/elections/{id}/audit-events")]
+async fn list_election_audit_events(
+    state: SharedState,
+    user: CurrentUser,
+    id: Path<Uuid>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<AuditPage>> {
+    let cursor = page.decode_cursor()?;
+    run_with_election(&state, *id, move |connection, _, election| {
+        require_manager(connection, &user, &election)?;
+        load_page(connection, Some(election.id), cursor)
+    })
+    .await
+    .map(Json)
 }
 
 /// `cursor` is the id of the previous page's last event.

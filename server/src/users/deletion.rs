@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::model::{NotificationKind, ProfileField, Role, User, lock_user};
 use crate::admin::roles::require_other_admin;
 use crate::db::locks::{Lock, lock_exclusive, lock_shared};
+use crate::elections::roll::{record_tombstones, register_students};
 use crate::error::ApiResult;
 use crate::keys::BallotKeys;
 use crate::schema::{
@@ -18,7 +19,7 @@ use crate::schema::{
 /// Call it first in a transaction.
 pub fn delete_account(
     connection: &mut PgConnection,
-    _ballot_keys: &BallotKeys,
+    ballot_keys: &BallotKeys,
     user_id: Uuid,
 ) -> ApiResult<()> {
     lock_shared(connection, Lock::VoterRolls)?;
@@ -27,9 +28,11 @@ pub fn delete_account(
     if user.role == Role::Admin {
         require_other_admin(connection, user_id)?;
     }
+    record_tombstones(connection, ballot_keys, &[user_id])?;
     erase_users(connection, &[user_id])?;
     if user.is_listed() {
-        restore_roster_row(connection, user)?;
+        let new_id = restore_roster_row(connection, user)?;
+        register_students(connection, ballot_keys, &[new_id])?;
     }
     Ok(())
 }

@@ -10,6 +10,7 @@ use super::model::{ProfileField, User, load_user, lock_user};
 use super::student_id::StudentId;
 use crate::db::is_unique_violation;
 use crate::db::locks::{Lock, lock_shared};
+use crate::elections::roll::{record_tombstones, register_students};
 use crate::error::{ApiError, ApiResult};
 use crate::keys::BallotKeys;
 use crate::limits::LIMITS;
@@ -106,7 +107,7 @@ impl ProfileInput {
 /// Call it first in a transaction.
 pub fn save_profile(
     connection: &mut PgConnection,
-    _ballot_keys: &BallotKeys,
+    ballot_keys: &BallotKeys,
     user_id: Uuid,
     mut input: ProfileInput,
 ) -> ApiResult<User> {
@@ -115,6 +116,10 @@ pub fn save_profile(
     input.restore_roster_values(&user);
     let profile = input.validate(&user, &load_options(connection)?)?;
 
+    let is_same_id = |saved_id: &String| saved_id.eq_ignore_ascii_case(&profile.student_id);
+    if !user.student_id.as_ref().is_none_or(is_same_id) {
+        record_tombstones(connection, ballot_keys, &[user_id])?;
+    }
     diesel::update(users::table.find(user_id))
         .set(&profile)
         .execute(connection)
@@ -123,6 +128,7 @@ pub fn save_profile(
         diesel::update(users::table.find(user_id))
             .set(users::profile_completed_at.eq(now))
             .execute(connection)?;
+        register_students(connection, ballot_keys, &[user_id])?;
     }
     Ok(load_user(connection, user_id)?)
 }

@@ -6,6 +6,7 @@ use super::deletion::delete_account;
 use super::model::{User, load_user};
 use super::profile::{ProfileInput, save_profile};
 use crate::auth::current_user::CurrentUser;
+use crate::elections::current::run_due_transitions;
 use crate::error::ApiResult;
 use crate::state::SharedState;
 
@@ -31,6 +32,7 @@ async fn update_me(
     user: CurrentUser,
     input: Json<ProfileInput>,
 ) -> ApiResult<Json<User>> {
+    run_due_transitions(&state).await?;
     state
         .run_transaction(move |connection, state| {
             save_profile(connection, &state.ballot_keys, user.id, input.into_inner())
@@ -43,6 +45,7 @@ async fn update_me(
 #[utoipa::path(responses((status = 204)))]
 #[delete("/me")]
 async fn delete_me(state: SharedState, user: CurrentUser) -> ApiResult<HttpResponse> {
+    run_due_transitions(&state).await?;
     state
         .run_transaction(move |connection, state| {
             delete_account(connection, &state.ballot_keys, user.id)

@@ -1,10 +1,10 @@
 import { execFileSync } from "node:child_process";
 
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { compile } from "react-native-css/compiler";
-import { Text as StyledText } from "react-native-css/components";
+import { ScrollView, Text as StyledText, TextInput, View } from "react-native-css/components";
 import { registerCSS } from "react-native-css/jest";
 
 import { Text } from "@/components/ui/text";
@@ -78,5 +78,36 @@ it("combines a text variant's classes with its inline color", () => {
     lineHeight: 22,
     fontWeight: 400,
     color: PALETTES.light.secondary,
+  });
+});
+
+it("recolors a mounted view when the theme changes", () => {
+  render(<View testID="card" className="bg-surface" />, { wrapper: ThemeScope });
+
+  act(() => updateSettings({ theme: "dark" }));
+
+  expect(screen.getByTestId("card")).toHaveStyle({ backgroundColor: PALETTES.dark.surface });
+});
+
+it("keeps a view's children mounted when it gains a color class", () => {
+  const renderField = (className: string) => (
+    <View className={className}>
+      <TextInput testID="input" />
+    </View>
+  );
+  render(renderField("p-4"), { wrapper: ThemeScope });
+  const input = screen.getByTestId("input");
+
+  screen.rerender(renderField("p-4 bg-surface"));
+
+  expect(screen.getByTestId("input") === input).toBe(true);
+});
+
+it("keeps a scroll view's inline style beside its content classes", () => {
+  render(<ScrollView testID="list" style={{ maxHeight: 300 }} contentContainerClassName="gap-3" />);
+
+  expect(screen.getByTestId("list").props).toMatchObject({
+    style: { maxHeight: 300 },
+    contentContainerStyle: { gap: 12 },
   });
 });

@@ -64,9 +64,11 @@ export default function createConfig(): ExpoConfig {
           ]
         : [],
       // Expo's template and the libraries declare these for features that the app does not use.
+      // DETECT_SCREEN_CAPTURE stays, because expo-screen-capture crashes at launch without it.
       blockedPermissions: [
         "android.permission.ACCESS_NOTIFICATION_POLICY",
         "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.READ_MEDIA_IMAGES",
         "android.permission.SCHEDULE_EXACT_ALARM",
         "android.permission.SYSTEM_ALERT_WINDOW",
         "android.permission.WRITE_EXTERNAL_STORAGE",

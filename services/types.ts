@@ -141,4 +141,6 @@ export interface Services {
   filePicker: FilePicker;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   setColorScheme(preference: ColorSchemePreference): void;
+  /** Blanks the app in Android's app switcher and screenshots. Does nothing on iOS. */
+  setScreenCaptureBlocked(isBlocked: boolean): void;
 }

@@ -57,6 +57,7 @@ function createFakeServices() {
       <View accessible aria-label={label} onChange={onChange} />
     ),
     setColorScheme: jest.fn(),
+    setScreenCaptureBlocked: jest.fn(),
   } satisfies Services;
   return { ...fakes, tapNotification: dispatchTap };
 }

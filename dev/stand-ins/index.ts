@@ -46,5 +46,6 @@ export function createStandInServices(): Services {
     filePicker,
     DateTimePicker,
     setColorScheme: createColorSchemeSetter(),
+    setScreenCaptureBlocked: () => undefined,
   };
 }

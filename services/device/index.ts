@@ -9,6 +9,7 @@ import { DateTimePicker } from "./date-time-picker";
 import { filePicker, fileSharing } from "./files";
 import { createNotifications } from "./notifications";
 import { passkeys } from "./passkeys";
+import { setScreenCaptureBlocked } from "./screen-capture";
 import { createStorageServices } from "./storage";
 
 function setColorScheme(preference: ColorSchemePreference): void {
@@ -32,5 +33,6 @@ export function createDeviceServices(): Services {
     filePicker,
     DateTimePicker,
     setColorScheme,
+    setScreenCaptureBlocked,
   };
 }

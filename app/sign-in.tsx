@@ -5,17 +5,19 @@ import { CodeStep } from "@/components/sign-in/code-step";
 import { EmailStep } from "@/components/sign-in/email-step";
 
 export default function SignInScreen(): ReactElement {
-  const [email, setEmail] = useState("");
-  const [codeSent, setCodeSent] = useState<Schemas["CodeSent"] | null>(null);
+  const [codeSent, setCodeSent] = useState<Schemas["CodeSent"]>();
+  const [step, setStep] = useState<"email" | "code">("email");
 
-  if (!codeSent) return <EmailStep defaultEmail={email} onCodeSent={setCodeSent} />;
+  if (step === "code" && codeSent) {
+    return <CodeStep codeSent={codeSent} onBack={() => setStep("email")} />;
+  }
 
   return (
-    <CodeStep
-      codeSent={codeSent}
-      onBack={() => {
-        setEmail(codeSent.email);
-        setCodeSent(null);
+    <EmailStep
+      previousCodeSent={codeSent}
+      onCodeSent={(nextCodeSent) => {
+        setCodeSent(nextCodeSent);
+        setStep("code");
       }}
     />
   );

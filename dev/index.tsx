@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./preview-font.css";
 
 import { registerApp } from "@/register-app";
 

@@ -87,6 +87,23 @@ export function formatDateTime(instant: Instant, timeZone: string, now: Instant)
   return `${day} ${formatTime(instant, timeZone)}`;
 }
 
+/** "Feb 5, 9:00 AM to Feb 7, 8:00 PM". A zone label that both ends share appears once. */
+export function formatDateTimeRange(
+  start: Instant,
+  end: Instant,
+  timeZone: string,
+  now: Instant,
+): string {
+  const startTime =
+    getZoneLabel(start, timeZone) === getZoneLabel(end, timeZone)
+      ? getWallClock(start, timeZone).format("h:mm A")
+      : formatTime(start, timeZone);
+  return messages.common.range(
+    `${formatDate(start, timeZone, now)}, ${startTime}`,
+    `${formatDate(end, timeZone, now)}, ${formatTime(end, timeZone)}`,
+  );
+}
+
 /** "Mon, Feb 5, 2027, 9:00 AM", for records and editors, where a weekday alone is ambiguous. */
 export function formatFullDateTime(instant: Instant, timeZone: string): string {
   const day = getWallClock(instant, timeZone).format("ddd, MMM D, YYYY");

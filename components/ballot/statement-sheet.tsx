@@ -46,14 +46,14 @@ export function StatementSheet({
   if (candidate && candidate !== shownCandidate) setShownCandidate(candidate);
 
   return (
-    <BottomSheet isOpen={candidate !== null} onClose={onClose} title={shownCandidate?.name ?? ""}>
+    <BottomSheet
+      isOpen={candidate !== null}
+      onClose={onClose}
+      title={shownCandidate?.name ?? ""}
+      leading={shownCandidate && <CandidateAvatar candidate={shownCandidate} size={56} />}
+    >
       {children}
-      {shownCandidate && (
-        <>
-          <CandidateAvatar candidate={shownCandidate} size={72} />
-          <CandidateStatement candidate={shownCandidate} />
-        </>
-      )}
+      {shownCandidate && <CandidateStatement candidate={shownCandidate} />}
     </BottomSheet>
   );
 }

@@ -7,10 +7,11 @@ import { useCampusTime } from "@/hooks/use-campus-time";
 import { describeEligibility, describePassThreshold, isClosed } from "@/lib/election";
 import { formatReceiptCode } from "@/lib/format";
 import { messages } from "@/lib/i18n";
+import { formatDateTimeRange } from "@/lib/time";
 
 /** When, who and on what terms, with the links to the receipt, the results and the rules. */
 export function ElectionFacts({ election }: Readonly<{ election: Election }>): ReactElement {
-  const { formatDateTime } = useCampusTime();
+  const { timeZone, now } = useCampusTime();
   const text = messages.election;
   const filters = describeEligibility(election.eligibility);
   const { id, turnout, passThreshold, minimumTurnoutPercent, receiptCode } = election;
@@ -27,7 +28,7 @@ export function ElectionFacts({ election }: Readonly<{ election: Election }>): R
       ) : null}
       <Row
         icon="calendar-outline"
-        label={text.window(formatDateTime(election.startsAt), formatDateTime(election.endsAt))}
+        label={formatDateTimeRange(election.startsAt, election.endsAt, timeZone, now)}
       />
       <Row
         icon="people-outline"

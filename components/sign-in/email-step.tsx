@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import { useRequestSignInCode } from "@/api/auth";
 import { useConfig } from "@/api/config";
-import { getErrorMessage } from "@/api/errors";
+import { getErrorMessage, hasErrorCode } from "@/api/errors";
 import type { Schemas } from "@/api/types";
 import { AppMark } from "@/components/ui/app-mark";
 import { Banner } from "@/components/ui/banner";
@@ -28,23 +28,37 @@ const emailSchema = z.object({
 });
 
 interface EmailStepProps {
-  defaultEmail: string;
+  /** Set when the user has come back from the code step. */
+  previousCodeSent?: Schemas["CodeSent"];
   onCodeSent: (codeSent: Schemas["CodeSent"]) => void;
 }
 
-export function EmailStep({ defaultEmail, onCodeSent }: Readonly<EmailStepProps>): ReactElement {
+export function EmailStep({
+  previousCodeSent,
+  onCodeSent,
+}: Readonly<EmailStepProps>): ReactElement {
   const config = useConfig().data;
   const endReason = useSessionStore((state) => state.endReason);
   const requestCode = useRequestSignInCode();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailSchema),
-    defaultValues: { email: defaultEmail },
+    defaultValues: { email: previousCodeSent?.email ?? "" },
   });
 
   const submit = handleSubmit(({ email }) =>
     requestCode.mutate(email, {
       onSuccess: onCodeSent,
-      onError: (error) => setError("email", { message: getErrorMessage(error) }),
+      onError: (error) => {
+        if (hasErrorCode(error, "rate_limited") && email === previousCodeSent?.email) {
+          // It is too soon for another code, but the previous one is still in the inbox.
+          onCodeSent({
+            ...previousCodeSent,
+            resendAfterSeconds: error.body.retryAfterSeconds ?? 0,
+          });
+        } else {
+          setError("email", { message: getErrorMessage(error) });
+        }
+      },
     }),
   );
 

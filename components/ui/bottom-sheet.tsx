@@ -17,6 +17,8 @@ export interface BottomSheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  /** Shown before the title. */
+  leading?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function BottomSheet({
   isOpen,
   onClose,
   title,
+  leading,
   children,
 }: Readonly<BottomSheetProps>): ReactElement {
   const colors = useColors();
@@ -42,7 +45,8 @@ export function BottomSheet({
           {/* The sheet is presented outside the root view, so it needs its own scope and cover. */}
           <ThemeScope>
             <PrivateView>
-              <View className="flex-row items-center gap-2 pr-2 pb-1 pl-5 ios:pt-5">
+              <View className="flex-row items-center gap-3 pr-2 pb-2 pl-5 ios:pt-5">
+                {leading}
                 <Text role="heading" variant="heading" className="flex-1">
                   {title}
                 </Text>

@@ -24,7 +24,7 @@ export function CodeInput({
 }: Readonly<CodeInputProps>): ReactElement {
   function getBorderClassName(index: number): string {
     if (isInvalid) return "border-danger";
-    return index === value.length ? "border-chart" : "border-separator";
+    return index === value.length ? "border-chart" : "border-outline";
   }
 
   return (

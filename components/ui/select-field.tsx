@@ -43,7 +43,7 @@ export function SelectField<Values extends FieldValues, Output = Values>({
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === field.value)?.label;
-  const validBorderColor = isOpen ? colors.chart : colors.separator;
+  const validBorderColor = isOpen ? colors.chart : colors.outline;
   const boxStyle = {
     borderWidth: 1.5,
     borderRadius: CONTROL_RADIUS,
@@ -81,7 +81,8 @@ export function SelectField<Values extends FieldValues, Output = Values>({
         searchTextInputStyle={{ borderWidth: 0, color: colors.foreground, minHeight: 44 }}
         translation={{ NOTHING_TO_SHOW: messages.common.noMatches }}
         props={{
-          role: "button",
+          // The picker's TouchableOpacity does not forward `role` on a phone.
+          accessibilityRole: "button",
           "aria-label": `${label}, ${selectedLabel ?? placeholder}`,
           "aria-expanded": isOpen,
         }}

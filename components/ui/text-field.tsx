@@ -27,7 +27,7 @@ export function Input({
 }: Readonly<InputProps>): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorder = isFocused ? "border-chart" : "border-separator";
+  const validBorder = isFocused ? "border-chart" : "border-outline";
 
   return (
     <View

@@ -28,6 +28,7 @@ export const common = {
   discardMessage: "What you changed here hasn't been saved.",
   discard: "Discard",
   keepEditing: "Keep editing",
+  range: (start: string, end: string): string => `${start} to ${end}`,
   now: "Now",
   underOneMinute: "under a minute",
   minutes: (count: number): string => formatCount(count, "minute"),

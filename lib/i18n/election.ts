@@ -54,7 +54,6 @@ export const election = {
   seeResults: "See results",
   yourReceipt: "Your receipt",
   shareLabel: "Share this election",
-  window: (start: string, end: string): string => `${start} to ${end}`,
   everyoneEligible: "All students can vote",
   whoCanVote: "Who can vote",
   listedMembers: "Listed members",

@@ -1,7 +1,6 @@
-import type { CrashReporter, Services } from "@/services/types";
+import type { ColorSchemePreference, CrashReporter, Services } from "@/services/types";
 
 import { biometrics } from "./biometrics";
-import { createColorSchemeSetter } from "./color-scheme";
 import { DateTimePicker } from "./date-time-picker";
 import { filePicker, fileSharing } from "./files";
 import {
@@ -28,6 +27,11 @@ const crashReporter: CrashReporter = {
   },
 };
 
+/** Themes the browser's own controls, as the real service does the system's. */
+function setColorScheme(preference: ColorSchemePreference): void {
+  document.documentElement.style.colorScheme = preference === "system" ? "light dark" : preference;
+}
+
 /** Also exposes `window.standIns`, for end-to-end tests and the browser console. */
 export function createStandInServices(): Services {
   window.standIns = { getState, updateState, tapNotification: dispatchTap, runBackgroundTask };
@@ -45,7 +49,7 @@ export function createStandInServices(): Services {
     fileSharing,
     filePicker,
     DateTimePicker,
-    setColorScheme: createColorSchemeSetter(),
+    setColorScheme,
     setScreenCaptureBlocked: () => undefined,
   };
 }

@@ -19,6 +19,7 @@ pub mod pagination;
 pub mod photos;
 pub mod profile_options;
 pub mod recount;
+pub mod results;
 pub mod schema;
 pub mod state;
 pub mod tally;

@@ -19,6 +19,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    ballot_exports (question_id) {
+        question_id -> Uuid,
+        blt -> Text,
+    }
+}
+
+diesel::table! {
     ballot_key (id) {
         id -> Bool,
         fingerprint -> Bytea,
@@ -42,6 +49,17 @@ diesel::table! {
         statement -> Text,
         kind -> Text,
         photo_id -> Nullable<Uuid>,
+    }
+}
+
+diesel::table! {
+    certifications (election_id) {
+        election_id -> Uuid,
+        certified_by -> Uuid,
+        certified_at -> Timestamptz,
+        participation_count -> Int4,
+        ballot_count -> Int4,
+        digest -> Text,
     }
 }
 
@@ -108,6 +126,26 @@ diesel::table! {
         requested_at -> Nullable<Timestamptz>,
         failure_count -> Int4,
         failed_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    final_results (election_id) {
+        election_id -> Uuid,
+        ballot_count -> Int4,
+        questions -> Jsonb,
+        lot_seed -> Nullable<Text>,
+        turnout_breakdown -> Jsonb,
+        csv -> Text,
+    }
+}
+
+diesel::table! {
+    live_results (election_id) {
+        election_id -> Uuid,
+        revision -> Uuid,
+        ballot_count -> Int4,
+        questions -> Jsonb,
     }
 }
 
@@ -245,14 +283,19 @@ diesel::table! {
     }
 }
 
+diesel::joinable!(ballot_exports -> questions (question_id));
 diesel::joinable!(ballots -> elections (election_id));
 diesel::joinable!(candidates -> photos (photo_id));
 diesel::joinable!(candidates -> questions (question_id));
+diesel::joinable!(certifications -> final_results (election_id));
+diesel::joinable!(certifications -> users (certified_by));
 diesel::joinable!(election_members -> elections (election_id));
 diesel::joinable!(election_officers -> elections (election_id));
 diesel::joinable!(election_officers -> users (user_id));
 diesel::joinable!(election_updates -> elections (election_id));
 diesel::joinable!(elections -> users (created_by));
+diesel::joinable!(final_results -> elections (election_id));
+diesel::joinable!(live_results -> elections (election_id));
 diesel::joinable!(passkey_challenges -> users (user_id));
 diesel::joinable!(passkeys -> users (user_id));
 diesel::joinable!(photos -> users (uploaded_by));
@@ -265,14 +308,18 @@ diesel::joinable!(voter_roll -> users (user_id));
 diesel::allow_tables_to_appear_in_same_query!(
     allowed_domains,
     audit_events,
+    ballot_exports,
     ballot_key,
     ballots,
     candidates,
+    certifications,
     election_members,
     election_officers,
     election_updates,
     elections,
     email_codes,
+    final_results,
+    live_results,
     participations,
     passkey_challenges,
     passkeys,

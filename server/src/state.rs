@@ -13,6 +13,7 @@ use crate::elections::current::TransitionGates;
 use crate::error::ApiResult;
 use crate::keys::{BallotKeys, KeyedHasher};
 use crate::mail::Mailer;
+use crate::results::{LiveBallotCache, TurnoutBreakdownCache};
 
 pub type SharedState = actix_web::web::Data<AppState>;
 
@@ -24,6 +25,8 @@ pub struct AppState {
     pub mailer: Mailer,
     pub relying_party: RelyingParty,
     pub content_cache: ContentCache,
+    pub live_ballot_cache: LiveBallotCache,
+    pub turnout_breakdown_cache: TurnoutBreakdownCache,
     pub transition_gates: TransitionGates,
     database: Database,
 }
@@ -37,6 +40,8 @@ impl AppState {
             mailer: Mailer::start(&config.smtp_url)?,
             relying_party: RelyingParty::new(&config)?,
             content_cache: ContentCache::default(),
+            live_ballot_cache: LiveBallotCache::default(),
+            turnout_breakdown_cache: TurnoutBreakdownCache::default(),
             transition_gates: TransitionGates::default(),
             database: Database::new(&config.database_url, config.database_pool_size),
             config,

@@ -10,6 +10,7 @@ use crate::db::locks::{Lock, lock_exclusive};
 use crate::elections::content::ElectionContent;
 use crate::elections::model::{ElectionStatus, load_election};
 use crate::error::ApiResult;
+use crate::results::{record_final_result, record_live_tally};
 use crate::schema::{ballots, elections, pending_ballots};
 use crate::state::AppState;
 
@@ -40,7 +41,7 @@ pub fn shuffle_live_batch(
         return Ok(());
     }
     let content = state.content_cache.load(connection, id, election.version)?;
-    let _batch = shuffle_pending_ballots(
+    let batch = shuffle_pending_ballots(
         connection,
         state,
         id,
@@ -48,6 +49,7 @@ pub fn shuffle_live_batch(
         pending,
         LIVE_RETAINED_COUNT,
     )?;
+    record_live_tally(connection, state, &election, &batch)?;
     Ok(())
 }
 
@@ -65,6 +67,7 @@ pub fn count_closed_election(
     let content = state.content_cache.load(connection, id, election.version)?;
     let pending = load_pending_ballots(connection, id)?;
     shuffle_pending_ballots(connection, state, id, &content, pending, 0)?;
+    record_final_result(connection, state, &election)?;
     diesel::update(elections::table.find(id))
         .set(elections::counted_at.eq(now))
         .execute(connection)?;

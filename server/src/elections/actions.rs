@@ -18,6 +18,7 @@ use crate::auth::current_user::{CurrentUser, Officer};
 use crate::db::locks::{Lock, lock_exclusive};
 use crate::error::{ApiError, ApiResult};
 use crate::limits::LIMITS;
+use crate::results::certify_results;
 use crate::schema::{election_updates, elections};
 use crate::state::{AppState, SharedState};
 use crate::validation::FieldErrors;
@@ -187,7 +188,8 @@ pub(super) async fn certify_election(
         user,
         *id,
         ElectionAction::Certify,
-        move |connection, _state, election| {
+        move |connection, state, election| {
+            certify_results(connection, state, &election, user.id)?;
             let event = NewAuditEvent::new(AuditAction::ElectionCertified, user.id);
             set_status(connection, &election, ElectionStatus::Certified, event)
         },

@@ -31,6 +31,7 @@ fn configure_routes(routes: &mut ServiceConfig) {
     crate::ballots::configure_routes(routes);
     crate::campus::configure_routes(routes);
     crate::elections::configure_routes(routes);
+    crate::results::configure_routes(routes);
     crate::auth::configure_routes(routes);
     crate::users::configure_routes(routes);
     crate::profile_options::configure_routes(routes);

@@ -5,4 +5,5 @@
 
 mod accounts;
 mod campus;
+mod results;
 mod support;

@@ -11,4 +11,4 @@ pub use client::{Client, Response};
 pub use database::TestDatabase;
 pub use election::{TestElection, build_election_input, build_question};
 pub use inbox::{Inbox, InboxMode};
-pub use server::{TestServer, merge_json};
+pub use server::{TestServer, create_variables, merge_json};

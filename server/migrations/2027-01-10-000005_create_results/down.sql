@@ -1,0 +1,1 @@
+DROP TABLE certifications, ballot_exports, final_results, live_results;

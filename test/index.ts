@@ -1,4 +1,5 @@
 export * from "./builders";
+export * from "./fake-web-socket";
 export * from "./mock-api";
 export * from "./render";
 export { services } from "./services";

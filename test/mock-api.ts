@@ -1,6 +1,7 @@
 import type { Schemas } from "@/api/types";
 
 import { CONFIG } from "./builders";
+import { FakeWebSocket } from "./fake-web-socket";
 
 export interface RecordedRequest {
   url: URL;
@@ -75,14 +76,9 @@ async function handleRequest(input: RequestInfo | URL, init?: RequestInit) {
   return result == null ? new Response(null, { status: 204 }) : Response.json(result);
 }
 
-/** A socket that never connects. A test of live updates replaces it. */
-class IdleWebSocket extends EventTarget {
-  send() {}
-  close() {}
-}
-
 export function resetApi() {
   handlers = { ...DEFAULT_HANDLERS };
   requests = [];
-  Object.assign(globalThis, { fetch: handleRequest, WebSocket: IdleWebSocket });
+  FakeWebSocket.instances = [];
+  Object.assign(globalThis, { fetch: handleRequest, WebSocket: FakeWebSocket });
 }

@@ -43,21 +43,27 @@ async function readErrorBody(response: Response): Promise<Schemas["ErrorBody"]> 
   return body?.code ? body : { code: "unavailable", message: messages.common.unknownError };
 }
 
+/** Throws unless `response` is 2xx. `authorization` is the header that its request carried. */
+export async function checkResponse(
+  response: Response,
+  authorization: string | null | undefined,
+): Promise<void> {
+  if (response.ok) return;
+  const body = await readErrorBody(response);
+  // A late 401 for an earlier token must not end the session that replaced it.
+  const isCurrentSession = authorization === getAuthorizationHeaders().Authorization;
+  // A 401 without the server's code comes from a proxy or a Wi-Fi login page.
+  if (body.code === "unauthorized" && isCurrentSession) endSession("expired");
+  throw new ApiError(response.status, body);
+}
+
 const sessionMiddleware: Middleware = {
   onRequest({ request }) {
     const { Authorization } = getAuthorizationHeaders();
     if (Authorization) request.headers.set("Authorization", Authorization);
   },
-  async onResponse({ request, response }) {
-    if (response.ok) return;
-    const body = await readErrorBody(response);
-    // A late 401 for an earlier token must not end the session that replaced it.
-    const isCurrentSession =
-      request.headers.get("Authorization") === getAuthorizationHeaders().Authorization;
-    // A 401 without the server's code comes from a proxy or a Wi-Fi login page.
-    if (body.code === "unauthorized" && isCurrentSession) endSession("expired");
-    throw new ApiError(response.status, body);
-  },
+  onResponse: ({ request, response }) =>
+    checkResponse(response, request.headers.get("Authorization")),
 };
 
 /** Every call rejects with an ApiError unless the response is 2xx. */

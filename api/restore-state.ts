@@ -1,5 +1,6 @@
 import { useAlertLogStore } from "@/store/alert-log";
 import { eraseEndedDrafts, useBallotDraftStore } from "@/store/ballot-drafts";
+import { useOfficerEditStore } from "@/store/officer-edits";
 import { useSessionStore } from "@/store/session";
 import { useSettingsStore } from "@/store/settings";
 
@@ -12,6 +13,7 @@ export async function restoreState(): Promise<void> {
     useSettingsStore.persist.rehydrate(),
     useAlertLogStore.persist.rehydrate(),
     useBallotDraftStore.persist.rehydrate(),
+    useOfficerEditStore.persist.rehydrate(),
   ]);
   eraseEndedDrafts(Date.now());
   await restoreCache();

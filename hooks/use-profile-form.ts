@@ -7,14 +7,12 @@ import { useSaveProfile } from "@/api/me";
 import type { User } from "@/api/types";
 import { showErrorToast } from "@/components/ui/toast";
 import { messages } from "@/lib/i18n";
+import { studentIdSchema } from "@/lib/text-schema";
 
 /** An empty string stands for no value, since a text field and a dropdown hold no null. */
 const profileSchema = z.object({
   displayName: z.string().trim().min(1, messages.profileForm.displayNameRequired),
-  studentId: z
-    .string()
-    .trim()
-    .regex(/^[A-Za-z0-9]{5,12}$/, messages.profileForm.studentIdInvalid),
+  studentId: studentIdSchema,
   classYear: z.string(),
   department: z.string(),
   residenceHall: z.string(),

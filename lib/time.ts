@@ -44,6 +44,15 @@ export function getWallClock(instant: Instant, timeZone: string): Dayjs {
   return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
+/** The inverse of `getWallClock`. */
+export function getInstant(wallClock: Dayjs, timeZone: string): Date {
+  const getOffsetMs = (instantMs: number): number =>
+    getWallClock(instantMs, timeZone).valueOf() - instantMs;
+  // The offset may change between the first estimate and the instant, so it is read twice.
+  const estimateMs = wallClock.valueOf() - getOffsetMs(wallClock.valueOf());
+  return new Date(wallClock.valueOf() - getOffsetMs(estimateMs));
+}
+
 /** Returns the abbreviation of `timeZone` ("CST"), or null when the phone's clock agrees with it. */
 export function getZoneLabel(instant: Instant, timeZone: string): string | null {
   const pattern = "YYYY-MM-DD HH:mm";

@@ -97,12 +97,25 @@ export interface FileSharing {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+export interface UploadRequest {
+  url: string;
+  method: "POST" | "PUT";
+  headers: Record<string, string>;
+  /** Receives the percentage of the body that has been sent. */
+  onProgress: (percent: number) => void;
+  timeoutMs: number;
+}
+
 export interface PickedFile {
   name: string;
   /** A local address that `expo-image` can display. */
   uri: string;
-  /** The value to pass to `FormData.append`. */
-  blob: Blob;
+  byteCount: number;
+  /**
+   * Sends the file as the multipart field `file`, with the progress that `fetch` cannot report.
+   * Rejects only when no response arrives.
+   */
+  upload(request: UploadRequest): Promise<{ status: number; body: string }>;
 }
 
 /** Both methods return null when the user cancels. */

@@ -2,9 +2,10 @@ import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
 import { eraseUserDrafts } from "./ballot-drafts";
+import { eraseUserEdits } from "./officer-edits";
 import { createPersistStorage } from "./storage";
 
-/** Only `signedOut`, which includes deleting the account, erases the user's ballot drafts. */
+/** Only `signedOut`, which includes deleting the account, erases the user's drafts and edits. */
 export type SessionEndReason = "signedOut" | "expired" | "locked";
 
 interface SessionState {
@@ -25,6 +26,11 @@ export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.session !== null);
 }
 
+/** Returns an empty string while signed out. */
+export function useUserId(): string {
+  return useSessionStore((state) => state.session?.userId ?? "");
+}
+
 export function getSessionToken(): string | undefined {
   return useSessionStore.getState().session?.token;
 }
@@ -32,6 +38,9 @@ export function getSessionToken(): string | undefined {
 /** Forgets the session on this phone, which returns the app to Sign in and clears the query cache. */
 export function endSession(endReason: SessionEndReason): void {
   const { session } = useSessionStore.getState();
-  if (session && endReason === "signedOut") eraseUserDrafts(session.userId);
+  if (session && endReason === "signedOut") {
+    eraseUserDrafts(session.userId);
+    eraseUserEdits(session.userId);
+  }
   useSessionStore.setState({ session: null, endReason });
 }

@@ -13,7 +13,7 @@ const OPTION_ICONS = {
 } as const;
 
 interface CandidateAvatarProps {
-  candidate: Candidate;
+  candidate: Pick<Candidate, "kind" | "name" | "photoUrl">;
   size?: number;
 }
 

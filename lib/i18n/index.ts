@@ -4,6 +4,7 @@ import { ballot } from "./ballot";
 import { common } from "./common";
 import { dashboard } from "./dashboard";
 import { device } from "./device";
+import { editor } from "./editor";
 import { election } from "./election";
 import { manage } from "./manage";
 import { notifications } from "./notifications";
@@ -21,6 +22,7 @@ export const messages = {
   common,
   dashboard,
   device,
+  editor,
   election,
   manage,
   notifications,

@@ -1,1 +1,210 @@
-export const manage = {};
+import { formatCount, formatNumber } from "@/lib/format";
+
+export const manage = {
+  add: "Add",
+  remove: "Remove",
+  textTooLong: (maximum: number): string => `Use ${formatNumber(maximum)} characters or fewer.`,
+  fileTooLarge: (byteCount: number): string =>
+    `Choose a file of ${Math.round(byteCount / 1024 / 1024)} MB or less.`,
+  uploading: (percent: number): string => `Uploading… ${Math.floor(percent)}%`,
+  emailInvalid: "Enter a full e-mail address.",
+
+  subtitles: { officer: "The elections you run", admin: "Every election on campus" },
+  newElection: "New election",
+  emptyTitle: "Run your first election",
+  emptyMessage: "Start a draft. Students see nothing until you publish it.",
+  createElection: "Create an election",
+  unsavedChanges: "Unsaved changes",
+  untitledElection: "Untitled election",
+  continueEditing: "Continue editing",
+  sections: {
+    open: "Open",
+    closed: "Ready to certify",
+    scheduled: "Scheduled",
+    draft: "Drafts",
+    certified: "Certified",
+  },
+  nextSteps: {
+    draft: "Finish and publish",
+    scheduled: "Review",
+    open: "Follow turnout",
+    closed: "Certify results",
+    certified: "View",
+  },
+
+  electionTitle: "Manage election",
+  moreActions: "More actions",
+  notManagerTitle: "You don't manage this election",
+  notManagerMessage: "Ask one of its officers to add you as a co-officer.",
+  progress: (status: string, index: number, count: number): string =>
+    `${status}, step ${index + 1} of ${count}`,
+  live: "Live",
+  votedSoFar: (ballotCount: number, voterCount: number): string =>
+    `${formatNumber(ballotCount)} of ${formatNumber(voterCount)} ${ballotCount === 1 ? "has" : "have"} voted`,
+  votedInTotal: (ballotCount: number, voterCount: number): string =>
+    `${formatNumber(ballotCount)} of ${formatNumber(voterCount)} voted`,
+  countsHidden: "Counts stay hidden from everyone until it closes.",
+  unsavedMessage: "They are only on this phone until you save the draft.",
+  edit: "Edit draft",
+  postUpdate: "Post update",
+  previewBallot: "Preview ballot",
+  results: "Results",
+  turnoutByGroup: "Turnout by group",
+  officers: "Co-officers",
+  activityLog: "Activity log",
+  viewAsStudent: "View as a student",
+  duplicate: "Duplicate as a new draft",
+  duplicated: "Copied to a new draft",
+
+  actions: {
+    publish: {
+      label: "Publish",
+      title: "Publish this election?",
+      confirmLabel: "Publish election",
+      done: "Election published",
+    },
+    unpublish: {
+      label: "Return to draft",
+      title: "Return to draft?",
+      confirmLabel: "Unpublish election",
+      done: "Returned to draft",
+    },
+    open: {
+      label: "Open now",
+      title: "Open voting now?",
+      confirmLabel: "Open voting",
+      done: "Voting is open",
+    },
+    close: {
+      label: "Close early",
+      title: "Close voting now?",
+      confirmLabel: "Close voting",
+      done: "Voting is closed",
+    },
+    certify: {
+      label: "Certify results",
+      title: "Certify the results?",
+      confirmLabel: "Recount and certify",
+      done: "Results certified",
+    },
+    delete: {
+      label: "Delete draft",
+      title: "Delete this draft?",
+      confirmLabel: "Delete for good",
+      done: "Draft deleted",
+    },
+  },
+  consequences: {
+    publish: (start: string, end: string): string =>
+      `Students will see it now. Voting opens ${start} and closes ${end}. Until it opens, you can return it to draft.`,
+    publishAndOpen: (end: string): string =>
+      `The start time has passed, so voting opens right away and closes ${end}. You won't be able to edit it again.`,
+    unpublish:
+      "Students will no longer see it, and it won't open until you publish it again. You can edit it in the meantime.",
+    open: (end: string): string =>
+      `Eligible students are alerted and can vote until ${end}. The ballot and the list of voters can't be changed after this.`,
+    close: (end: string): string =>
+      `Voting was due to close ${end}. Students who haven't voted lose the chance, and a closed election never reopens.`,
+    certify:
+      "Hustings recounts every ballot and checks the total against the number of voters. The results then become official, under your name. This can't be undone.",
+    delete: "Its questions and candidates are deleted with it. This can't be undone.",
+  },
+  publishWithoutEdits:
+    "Your unsaved changes aren't included. Save the draft first to publish them.",
+  problemsTitle: "Not ready to publish",
+  problemsMessage: (count: number): string =>
+    `Fix ${count === 1 ? "this" : `these ${formatNumber(count)} things`} first. Tap one to go there.`,
+  problemCount: (count: number): string =>
+    `${formatCount(count, "thing")} to fix before publishing`,
+  showProblems: "See what to fix",
+
+  previewBanner: "This is a preview. Nothing you choose is cast.",
+  finishPreview: "Finish preview",
+  nothingToPreviewTitle: "No ballot to preview yet",
+  nothingToPreviewMessage: "Add a question to the draft and save it.",
+
+  updateBody: "Update",
+  updatePlaceholder: "The candidate debate moves to the Main Hall.",
+  updateHint: "It appears on the election's page, and eligible students get an alert.",
+  updateRequired: "Write the update first.",
+  post: "Post",
+  postTitle: "Post this update?",
+  postMessage: "Eligible students get an alert. An update can't be edited or taken back.",
+  postConfirm: "Post and alert students",
+  posted: "Update posted",
+
+  officersSubtitle: "They can edit, run and certify this election, just as you can.",
+  owner: "Owner",
+  deletedAccount: "Deleted account",
+  officerEmail: "Officer's e-mail",
+  officerEmailHint: "They need the officer role first, which an administrator grants.",
+  officerAdded: "Co-officer added",
+  removeLabel: (name: string): string => `Remove ${name}`,
+  removeOfficerTitle: "Remove this co-officer?",
+  removeOfficerMessage: (name: string): string => `${name} will no longer manage this election.`,
+
+  listsTitle: "Campus lists",
+  listsSubtitle: "Students pick from these in their profile, and elections filter by them.",
+  listsLabel: "List",
+  lists: {
+    classYear: {
+      segment: "Years",
+      title: "Class years",
+      field: "New class year",
+      empty: "No class years yet",
+    },
+    department: {
+      segment: "Departments",
+      title: "Departments",
+      field: "New department",
+      empty: "No departments yet",
+    },
+    residenceHall: {
+      segment: "Halls",
+      title: "Residence halls",
+      field: "New residence hall",
+      empty: "No residence halls yet",
+    },
+  },
+  listEmptyMessage: "Add the first one above.",
+  optionRequired: "Enter a name.",
+  classYearInvalid: "Enter a year, such as 2030.",
+  optionName: "Name",
+  optionNameHint: "A new name also changes in profiles and elections.",
+  editOption: "Edit entry",
+  inUse: "Offered to students",
+  archived: "Archived",
+  archivedNote: "Archived entries stay on the profiles and elections that use them.",
+  removeOption: "Remove from the list",
+  restore: "Restore",
+  optionAdded: (value: string): string => `Added ${value}`,
+  optionRemoved: (value: string): string => `Removed ${value}`,
+  optionArchived: (value: string): string => `${value} is in use, so it was archived`,
+
+  activityEmptyTitle: "No activity yet",
+  activityEmptyMessage: "Each change is recorded here, with who made it and when.",
+  automatic: "Hustings",
+  auditActions: {
+    electionCreated: "Draft created",
+    electionEdited: "Draft edited",
+    electionPublished: "Published",
+    electionUnpublished: "Returned to draft",
+    electionOpened: "Voting opened",
+    electionClosed: "Voting closed",
+    electionCertified: "Results certified",
+    electionDeleted: "Draft deleted",
+    electionDuplicated: "Duplicated",
+    updatePosted: "Update posted",
+    officerAdded: "Co-officer added",
+    officerRemoved: "Co-officer removed",
+    photoUploaded: "Photo uploaded",
+    optionAdded: "List entry added",
+    optionChanged: "List entry changed",
+    optionRemoved: "List entry removed",
+    roleChanged: "Role changed",
+    domainAdded: "Domain added",
+    domainRemoved: "Domain removed",
+    rosterImported: "Roster imported",
+    rosterStudentAdded: "Student added to the roster",
+  },
+};

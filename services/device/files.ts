@@ -1,13 +1,35 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { File, Paths, UploadType } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 
-import type { FilePicker, FileSharing } from "../types";
+import type { FilePicker, FileSharing, PickedFile } from "../types";
 
 const PHOTO_WIDTH = 800;
 const PHOTO_QUALITY = 0.85;
+
+function createPickedFile(name: string, uri: string): PickedFile {
+  const file = new File(uri);
+  return {
+    name,
+    uri,
+    byteCount: file.size,
+    upload: ({ url, method, headers, onProgress, timeoutMs }) =>
+      file.upload(url, {
+        httpMethod: method,
+        headers,
+        uploadType: UploadType.MULTIPART,
+        fieldName: "file",
+        // An iOS background session waits for a connection, and would hide a failure.
+        sessionType: "foreground",
+        signal: AbortSignal.timeout(timeoutMs),
+        onProgress: ({ bytesSent, totalBytes }) => {
+          if (totalBytes > 0) onProgress((100 * bytesSent) / totalBytes);
+        },
+      }),
+  };
+}
 
 export const filePicker: FilePicker = {
   // The system's photo picker runs outside the app, so it needs no permission.
@@ -26,14 +48,13 @@ export const filePicker: FilePicker = {
       .resize({ width: Math.min(asset.width || PHOTO_WIDTH, PHOTO_WIDTH) })
       .renderAsync();
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
-    return { name: "photo.jpg", uri, blob: new File(uri) };
+    return createPickedFile("photo.jpg", uri);
   },
 
   async pickDocument(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
     const asset = assets?.[0];
-    // Expo's fetch uploads a File, and rejects React Native's `{ uri }` form part.
-    return asset ? { name: asset.name, uri: asset.uri, blob: new File(asset.uri) } : null;
+    return asset ? createPickedFile(asset.name, asset.uri) : null;
   },
 };
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { TabScreen, TabTitle } from "@/components/ui/screen";
-import { messages } from "@/lib/i18n";
+import { ManagedElectionList } from "@/components/manage/managed-election-list";
+import { TabScreen } from "@/components/ui/screen";
 
 export default function ManageScreen(): ReactElement {
   return (
-    <TabScreen>
-      <TabTitle title={messages.common.tabs.manage} />
+    <TabScreen isScrollable={false}>
+      <ManagedElectionList />
     </TabScreen>
   );
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { RoleGuard } from "@/components/manage/role-guard";
+
+export default function AdminLayout(): ReactElement {
+  return <RoleGuard roles={["admin"]} />;
+}

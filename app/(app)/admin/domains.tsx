@@ -1,0 +1,1 @@
+export { DomainList as default } from "@/components/admin/domain-list";

@@ -1,0 +1,1 @@
+export { RosterStudentForm as default } from "@/components/admin/roster-student-form";

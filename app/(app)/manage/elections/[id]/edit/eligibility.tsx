@@ -1,0 +1,1 @@
+export { EligibilityPage as default } from "@/components/editor/eligibility-page";

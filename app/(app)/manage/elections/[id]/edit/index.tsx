@@ -1,0 +1,1 @@
+export { ElectionPage as default } from "@/components/editor/election-page";

@@ -1,0 +1,1 @@
+export { CampusLists as default } from "@/components/manage/campus-lists";

@@ -4,7 +4,7 @@ use std::net::SocketAddr;
 
 use actix_web::dev::Server;
 
-use crate::ballots::key_fingerprint::verify_ballot_key;
+use crate::ballots::key_fingerprint::register_ballot_key;
 use crate::config::Config;
 use crate::state::{AppState, SharedState};
 use crate::{db, http};
@@ -19,7 +19,7 @@ pub struct Instance {
 pub fn start_instance(config: Config) -> anyhow::Result<Instance> {
     let mut connection = db::connect_and_migrate(&config.database_url)?;
     let state = SharedState::new(AppState::new(config)?);
-    verify_ballot_key(&mut connection, &state.ballot_keys)?;
+    register_ballot_key(&mut connection, &state.ballot_keys)?;
     let (server, address) = http::bind_server(state.clone())?;
     Ok(Instance {
         state,

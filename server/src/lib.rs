@@ -20,6 +20,7 @@ pub mod photos;
 pub mod profile_options;
 pub mod recount;
 pub mod results;
+pub mod roster;
 pub mod schema;
 pub mod state;
 pub mod tally;

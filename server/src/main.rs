@@ -3,7 +3,7 @@ use std::process::ExitCode;
 
 use clap::Parser;
 use hustings_server::config::{Config, Variables};
-use hustings_server::{admin, http, instance, recount, tally};
+use hustings_server::{admin, http, instance, recount, roster, tally};
 use tracing_subscriber::EnvFilter;
 
 /// The API server of Hustings. It reads its configuration from environment variables.
@@ -16,6 +16,13 @@ enum Command {
     AddDomain { domain: String },
     /// Make an address an administrator, whether or not it has signed in
     GrantAdmin { email: String },
+    /// Replace the roster with the registrar's CSV or XLSX file
+    ImportRoster {
+        file: PathBuf,
+        /// Print what would change, and save nothing
+        #[arg(long)]
+        dry_run: bool,
+    },
     /// Print the OpenAPI document
     ExportOpenapi,
     /// Repeat a count from an exported BLT file
@@ -54,6 +61,12 @@ fn run_command(command: Command) -> anyhow::Result<()> {
         Command::GrantAdmin { email } => {
             let database_url: String = variables.require("DATABASE_URL")?;
             println!("{}", admin::commands::grant_admin(&database_url, &email)?);
+        }
+        Command::ImportRoster { file, dry_run } => {
+            println!(
+                "{}",
+                roster::command::import_roster_file(&variables, &file, dry_run)?
+            );
         }
         Command::ExportOpenapi => println!("{}", http::export_openapi()?),
         Command::Recount { file, method, seed } => {

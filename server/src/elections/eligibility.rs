@@ -11,7 +11,7 @@ use crate::auth::current_user::Officer;
 use crate::error::ApiResult;
 use crate::http::read_large_json;
 use crate::limits::{CLASS_YEARS, LIMITS};
-use crate::schema::roster;
+use crate::roster::load_roster_fields;
 use crate::state::SharedState;
 use crate::users::email::EmailAddress;
 use crate::users::model::ProfileField;
@@ -148,10 +148,7 @@ pub(super) async fn count_eligible_students(
 
     let count = state.run_query(move |connection, _| {
         let counts = count_matches(connection, &filters)?;
-        let roster_fields: Option<Vec<ProfileField>> = roster::table
-            .select(roster::fields)
-            .get_result(connection)
-            .optional()?;
+        let roster_fields = load_roster_fields(connection)?;
         Ok(EligibilityCount {
             student_count: counts.student_count,
             has_roster: roster_fields.is_some(),

@@ -33,6 +33,7 @@ fn configure_routes(routes: &mut ServiceConfig) {
     crate::elections::configure_routes(routes);
     crate::results::configure_routes(routes);
     crate::auth::configure_routes(routes);
+    crate::roster::configure_routes(routes);
     crate::users::configure_routes(routes);
     crate::profile_options::configure_routes(routes);
     crate::admin::configure_routes(routes);

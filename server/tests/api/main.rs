@@ -4,6 +4,14 @@
 #![allow(clippy::unwrap_used)]
 
 mod accounts;
+mod ballots;
 mod campus;
+mod co_officers;
+mod drafts;
+mod election_lists;
+mod lifecycle;
 mod results;
+mod roster;
+mod secrecy;
 mod support;
+mod voter_rolls;

@@ -1,6 +1,18 @@
 // @generated automatically by Diesel CLI.
 
 diesel::table! {
+    alerts (id) {
+        id -> Uuid,
+        alert_key -> Text,
+        kind -> Text,
+        election_id -> Uuid,
+        title -> Text,
+        body -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     allowed_domains (domain) {
         domain -> Text,
     }
@@ -60,6 +72,15 @@ diesel::table! {
         participation_count -> Int4,
         ballot_count -> Int4,
         digest -> Text,
+    }
+}
+
+diesel::table! {
+    device_tokens (token) {
+        token -> Text,
+        user_id -> Uuid,
+        platform -> Text,
+        updated_at -> Timestamptz,
     }
 }
 
@@ -146,6 +167,14 @@ diesel::table! {
         revision -> Uuid,
         ballot_count -> Int4,
         questions -> Jsonb,
+    }
+}
+
+diesel::table! {
+    notifications (user_id, alert_id) {
+        user_id -> Uuid,
+        alert_id -> Uuid,
+        read_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -283,12 +312,14 @@ diesel::table! {
     }
 }
 
+diesel::joinable!(alerts -> elections (election_id));
 diesel::joinable!(ballot_exports -> questions (question_id));
 diesel::joinable!(ballots -> elections (election_id));
 diesel::joinable!(candidates -> photos (photo_id));
 diesel::joinable!(candidates -> questions (question_id));
 diesel::joinable!(certifications -> final_results (election_id));
 diesel::joinable!(certifications -> users (certified_by));
+diesel::joinable!(device_tokens -> users (user_id));
 diesel::joinable!(election_members -> elections (election_id));
 diesel::joinable!(election_officers -> elections (election_id));
 diesel::joinable!(election_officers -> users (user_id));
@@ -306,6 +337,7 @@ diesel::joinable!(voter_roll -> elections (election_id));
 diesel::joinable!(voter_roll -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
+    alerts,
     allowed_domains,
     audit_events,
     ballot_exports,
@@ -313,6 +345,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     ballots,
     candidates,
     certifications,
+    device_tokens,
     election_members,
     election_officers,
     election_updates,
@@ -320,6 +353,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     email_codes,
     final_results,
     live_results,
+    notifications,
     participations,
     passkey_challenges,
     passkeys,

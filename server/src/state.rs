@@ -12,7 +12,9 @@ use crate::elections::content::ContentCache;
 use crate::elections::current::TransitionGates;
 use crate::error::ApiResult;
 use crate::keys::{BallotKeys, KeyedHasher};
+use crate::live::Hub;
 use crate::mail::Mailer;
+use crate::notifications::gateway::PushGateway;
 use crate::results::{LiveBallotCache, TurnoutBreakdownCache};
 
 pub type SharedState = actix_web::web::Data<AppState>;
@@ -24,6 +26,8 @@ pub struct AppState {
     pub code_hasher: KeyedHasher,
     pub mailer: Mailer,
     pub relying_party: RelyingParty,
+    pub push_gateway: Arc<dyn PushGateway>,
+    pub live: Hub,
     pub content_cache: ContentCache,
     pub live_ballot_cache: LiveBallotCache,
     pub turnout_breakdown_cache: TurnoutBreakdownCache,
@@ -32,13 +36,15 @@ pub struct AppState {
 }
 
 impl AppState {
-    pub fn new(config: Config) -> anyhow::Result<Self> {
+    pub fn new(config: Config, push_gateway: Arc<dyn PushGateway>) -> anyhow::Result<Self> {
         Ok(Self {
             ballot_keys: BallotKeys::derive(&config.ballot_key),
             session_keys: SessionKeys::derive(&config.session_key)?,
             code_hasher: KeyedHasher::derive(&config.session_key, "email code"),
             mailer: Mailer::start(&config.smtp_url)?,
             relying_party: RelyingParty::new(&config)?,
+            push_gateway,
+            live: Hub::default(),
             content_cache: ContentCache::default(),
             live_ballot_cache: LiveBallotCache::default(),
             turnout_breakdown_cache: TurnoutBreakdownCache::default(),

@@ -79,7 +79,10 @@ pub(super) async fn cast_ballot(
             store_ballot(connection, state, election_id, user.id, &answers)
         });
         match attempt.await? {
-            Attempt::Stored(receipt) => return Ok(HttpResponse::Created().json(receipt)),
+            Attempt::Stored(receipt) => {
+                state.live.mark_turnout_changed(election_id);
+                return Ok(HttpResponse::Created().json(receipt));
+            }
             Attempt::TransitionDue => run_transitions(&state, election_id).await?,
             Attempt::Conflict => {}
         }

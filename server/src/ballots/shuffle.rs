@@ -10,6 +10,8 @@ use crate::db::locks::{Lock, lock_exclusive};
 use crate::elections::content::ElectionContent;
 use crate::elections::model::{ElectionStatus, load_election};
 use crate::error::ApiResult;
+use crate::live::{Channel, notify_instances};
+use crate::notifications::send_results_alert;
 use crate::results::{record_final_result, record_live_tally};
 use crate::schema::{ballots, elections, pending_ballots};
 use crate::state::AppState;
@@ -50,6 +52,7 @@ pub fn shuffle_live_batch(
         LIVE_RETAINED_COUNT,
     )?;
     record_live_tally(connection, state, &election, &batch)?;
+    notify_instances(connection, Channel::RoomChanged, id)?;
     Ok(())
 }
 
@@ -71,6 +74,8 @@ pub fn count_closed_election(
     diesel::update(elections::table.find(id))
         .set(elections::counted_at.eq(now))
         .execute(connection)?;
+    send_results_alert(connection, state, &election)?;
+    notify_instances(connection, Channel::RoomChanged, id)?;
     tracing::info!(election_id = %id, "election counted");
     Ok(())
 }

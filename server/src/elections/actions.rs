@@ -18,6 +18,7 @@ use crate::auth::current_user::{CurrentUser, Officer};
 use crate::db::locks::{Lock, lock_exclusive};
 use crate::error::{ApiError, ApiResult};
 use crate::limits::LIMITS;
+use crate::notifications::send_update_alert;
 use crate::results::certify_results;
 use crate::schema::{election_updates, elections};
 use crate::state::{AppState, SharedState};
@@ -216,7 +217,7 @@ pub(super) async fn post_update(
         user,
         *id,
         ElectionAction::PostUpdate,
-        move |connection, _state, election| {
+        move |connection, state, election| {
             let mut errors = FieldErrors::default();
             let body = errors.require_text("body", &input.body, LIMITS.update_body);
             errors.into_result()?;
@@ -230,6 +231,7 @@ pub(super) async fn post_update(
             NewAuditEvent::new(AuditAction::UpdatePosted, user.id)
                 .with_election(election.id)
                 .insert(connection)?;
+            send_update_alert(connection, state, &election, &update)?;
             Ok(update)
         },
     )

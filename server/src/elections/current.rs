@@ -21,7 +21,7 @@ pub struct TransitionGates {
 }
 
 #[derive(QueryableByName)]
-pub(super) struct ElectionId {
+pub struct ElectionId {
     #[diesel(sql_type = sql_types::Uuid)]
     pub id: Uuid,
 }

@@ -9,6 +9,7 @@ use super::turnout::merge_turnout_shards;
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::db::locks::{Lock, lock_exclusive};
 use crate::error::ApiResult;
+use crate::notifications::send_opening_alert;
 use crate::schema::elections;
 use crate::state::AppState;
 
@@ -48,12 +49,12 @@ pub fn apply_due_transitions(
 
 pub fn open(
     connection: &mut PgConnection,
-    _state: &AppState,
+    state: &AppState,
     election: &ElectionRecord,
     actor_id: Option<Uuid>,
 ) -> ApiResult<()> {
     let eligible_count = write_voter_roll(connection, election.id)?;
-    diesel::update(elections::table.find(election.id))
+    let opened_election = diesel::update(elections::table.find(election.id))
         .set((
             elections::status.eq(ElectionStatus::Open),
             elections::starts_at.eq(election.starts_at.min(election.loaded_at)),
@@ -61,10 +62,12 @@ pub fn open(
             elections::updated_at.eq(election.loaded_at),
             elections::eligible_count.eq(eligible_count),
         ))
-        .execute(connection)?;
+        .returning(ElectionRecord::as_returning())
+        .get_result(connection)?;
     NewAuditEvent::new(AuditAction::ElectionOpened, actor_id)
         .with_election(election.id)
         .insert(connection)?;
+    send_opening_alert(connection, state, &opened_election)?;
     tracing::info!(election_id = %election.id, eligible_count, "election opened");
     Ok(())
 }

@@ -40,6 +40,9 @@ fn configure_routes(routes: &mut ServiceConfig) {
     crate::audit::configure_routes(routes);
     crate::photos::configure_routes(routes);
     crate::app_association::configure_routes(routes);
+    crate::history::configure_routes(routes);
+    crate::notifications::configure_routes(routes);
+    crate::live::configure_routes(routes);
 }
 
 /// Binds `BIND_ADDRESS`. The returned server accepts connections once it is polled, and on SIGTERM
@@ -63,12 +66,26 @@ pub fn bind_server(state: SharedState) -> anyhow::Result<(Server, SocketAddr)> {
                 cors_origin.map(create_cors).unwrap_or_default(),
             ))
             .wrap(from_fn(request_log::log_request))
-    })
-    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
-    .bind(bind_address)
-    .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
+    });
+    #[cfg(target_os = "linux")]
+    let server = server.on_connect(|connection, _| set_write_timeout(connection));
+    let server = server
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+        .bind(bind_address)
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
     let local_address = server.addrs()[0];
     Ok((server.run(), local_address))
+}
+
+/// Actix has no write timeout, so it would keep the connection of a client that never reads.
+#[cfg(target_os = "linux")]
+fn set_write_timeout(connection: &dyn std::any::Any) {
+    let timeout = Some(std::time::Duration::from_secs(30));
+    if let Some(stream) = connection.downcast_ref::<actix_web::rt::net::TcpStream>()
+        && let Err(error) = socket2::SockRef::from(stream).set_tcp_user_timeout(timeout)
+    {
+        tracing::warn!(%error, "cannot set TCP_USER_TIMEOUT");
+    }
 }
 
 fn create_default_headers() -> DefaultHeaders {

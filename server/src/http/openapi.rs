@@ -5,12 +5,13 @@ use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_actix_web::AppExt;
 
 use crate::error::ErrorBody;
+use crate::live::{ClientMessage, ServerEvent};
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Hustings"),
     security(("session" = [])),
-    components(schemas(ErrorBody))
+    components(schemas(ClientMessage, ServerEvent, ErrorBody))
 )]
 struct BaseDocument;
 

@@ -12,6 +12,7 @@ use crate::db::locks::{Lock, lock_exclusive, lock_shared};
 use crate::elections::roll::{record_tombstones, register_students};
 use crate::error::ApiResult;
 use crate::keys::BallotKeys;
+use crate::notifications::erase_notifications;
 use crate::schema::{
     election_officers, elections, email_codes, passkey_challenges, passkeys, sessions, users,
 };
@@ -68,6 +69,7 @@ pub fn erase_users(connection: &mut PgConnection, user_ids: &[Uuid]) -> QueryRes
         .execute(connection)?;
     diesel::delete(passkey_challenges::table.filter(passkey_challenges::user_id.eq_any(user_ids)))
         .execute(connection)?;
+    erase_notifications(connection, user_ids)?;
     let own_election = elections::table
         .filter(elections::id.eq(election_officers::election_id))
         .filter(elections::created_by.eq(election_officers::user_id));

@@ -13,6 +13,7 @@ use super::eligibility::{IS_STUDENT_SQL, MATCHES_FILTERS_SQL};
 use super::model::ElectionStatus;
 use super::turnout::SHARD_SQL;
 use crate::keys::BallotKeys;
+use crate::live::{Channel, notify_instances};
 use crate::schema::{elections, voter_keys, voter_roll};
 
 /// Adds the students `u` that match the elections `e`, among those that `condition_sql` selects.
@@ -66,7 +67,11 @@ pub fn register_students(
     .bind::<Array<sql_types::Uuid>, _>(&election_ids)
     .bind::<Array<sql_types::Uuid>, _>(user_ids)
     .load(connection)?;
-    Ok(rows.into_iter().map(|row| row.id).collect())
+    let late_election_ids: Vec<Uuid> = rows.into_iter().map(|row| row.id).collect();
+    for &election_id in &late_election_ids {
+        notify_instances(connection, Channel::RoomChanged, election_id)?;
+    }
+    Ok(late_election_ids)
 }
 
 /// Erases what a closing election kept only to recognize a returning student.

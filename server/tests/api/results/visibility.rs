@@ -111,7 +111,13 @@ async fn live_results_include_a_batch_that_another_instance_shuffled() {
     let election = create_live_election(&server, "single", 1).await;
     cast_and_shuffle(&server, &election, &[("A", 30)]).await;
     let variables = create_variables(&server.database.url).into_iter().collect();
-    let other_state = SharedState::new(AppState::new(Config::read(&variables).unwrap()).unwrap());
+    let other_state = SharedState::new(
+        AppState::new(
+            Config::read(&variables).unwrap(),
+            server.state.push_gateway.clone(),
+        )
+        .unwrap(),
+    );
     cast_ballots(&server, &election, &[("A", 20)]).await;
     advance_elections(&other_state).await.unwrap();
 

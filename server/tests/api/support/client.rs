@@ -59,6 +59,13 @@ impl Client {
         Response::receive(self.build_request(Method::DELETE, path)).await
     }
 
+    /// The titles on the first page of notifications, newest first.
+    pub async fn list_alert_titles(&self) -> Vec<Value> {
+        let page = self.get("/notifications").await.expect_success();
+        let items = page["items"].as_array().unwrap();
+        items.iter().map(|item| item["title"].clone()).collect()
+    }
+
     /// Sends `content` as the multipart field `file`.
     pub async fn upload(&self, method: Method, path: &str, content: Vec<u8>) -> Response {
         let part = reqwest::multipart::Part::bytes(content).file_name("upload");

@@ -13,13 +13,17 @@ pub struct TestDatabase {
 
 impl TestDatabase {
     pub fn create() -> Self {
+        Self::create_on(&std::env::var("DATABASE_URL").unwrap_or("postgres://localhost".to_owned()))
+    }
+
+    pub fn create_on(server_url: &str) -> Self {
         let name = format!("hustings_test_{}", Uuid::new_v4().simple());
         execute_sql(
-            &get_database_url("postgres"),
+            &get_database_url(server_url, "postgres"),
             &format!("CREATE DATABASE {name}"),
         );
         Self {
-            url: get_database_url(&name),
+            url: get_database_url(server_url, &name),
             name,
         }
     }
@@ -59,13 +63,12 @@ impl TestDatabase {
 impl Drop for TestDatabase {
     fn drop(&mut self) {
         let sql = format!("DROP DATABASE {} WITH (FORCE)", self.name);
-        execute_sql(&get_database_url("postgres"), &sql);
+        execute_sql(&get_database_url(&self.url, "postgres"), &sql);
     }
 }
 
-fn get_database_url(name: &str) -> String {
-    let server_url = std::env::var("DATABASE_URL").unwrap_or("postgres://localhost".to_owned());
-    let mut url = Url::parse(&server_url).unwrap();
+fn get_database_url(server_url: &str, name: &str) -> String {
+    let mut url = Url::parse(server_url).unwrap();
     url.set_path(name);
     url.into()
 }

@@ -62,6 +62,14 @@ impl TestElection {
             .await
     }
 
+    pub async fn post_update(&self, body: &str) {
+        let path = format!("{}/updates", self.path);
+        self.officer
+            .post(&path, json!({ "body": body }))
+            .await
+            .expect_success();
+    }
+
     pub async fn get_as(&self, client: &Client) -> Value {
         client.get(&self.path).await.expect_success()
     }

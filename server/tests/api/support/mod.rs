@@ -3,12 +3,16 @@ mod client;
 mod database;
 mod election;
 mod inbox;
+mod push_gateway;
 mod server;
 mod sign_in;
+mod socket;
 
 pub use authenticator::Authenticator;
 pub use client::{Client, Response};
 pub use database::TestDatabase;
 pub use election::{TestElection, build_election_input, build_question};
 pub use inbox::{Inbox, InboxMode};
+pub use push_gateway::RecordingGateway;
 pub use server::{TestServer, create_variables, merge_json};
+pub use socket::Socket;

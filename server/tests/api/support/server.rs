@@ -1,11 +1,14 @@
 use std::cell::Cell;
 use std::collections::HashMap;
+use std::sync::Arc;
 
 use actix_web::dev::ServerHandle;
 use diesel::prelude::*;
 use hustings_server::auth::session::create_session;
 use hustings_server::config::Config;
 use hustings_server::instance::start_instance;
+use hustings_server::live::Broadcaster;
+use hustings_server::notifications::gateway::{PushGateway, WebSocketGateway};
 use hustings_server::schema::users;
 use hustings_server::state::SharedState;
 use serde_json::{Value, json};
@@ -25,6 +28,8 @@ const CAMPUS_SQL: &str = "
 pub struct TestServer {
     pub anonymous: Client,
     pub state: SharedState,
+    /// Declared before `database`, so that it stops before the database is dropped.
+    _broadcaster: Broadcaster,
     pub database: TestDatabase,
     pub inbox: Inbox,
     handle: ServerHandle,
@@ -55,7 +60,22 @@ impl TestServer {
 
     /// `overrides` are environment variables by name.
     pub async fn start_with(overrides: &[(&str, &str)]) -> Self {
-        let database = TestDatabase::create();
+        Self::launch(
+            TestDatabase::create(),
+            Arc::new(WebSocketGateway),
+            overrides,
+        )
+    }
+
+    pub async fn start_on(database: TestDatabase, push_gateway: Arc<dyn PushGateway>) -> Self {
+        Self::launch(database, push_gateway, &[])
+    }
+
+    fn launch(
+        database: TestDatabase,
+        push_gateway: Arc<dyn PushGateway>,
+        overrides: &[(&str, &str)],
+    ) -> Self {
         let inbox = Inbox::start();
         let mut variables = create_variables(&database.url);
         variables.insert("SMTP_URL".to_owned(), inbox.get_url());
@@ -65,13 +85,14 @@ impl TestServer {
                 .map(|&(name, value)| (name.into(), value.into())),
         );
         let variables = variables.into_iter().collect();
-        let instance = start_instance(Config::read(&variables).unwrap()).unwrap();
+        let instance = start_instance(Config::read(&variables).unwrap(), push_gateway).unwrap();
         let handle = instance.server.handle();
         actix_web::rt::spawn(instance.server);
         database.execute(CAMPUS_SQL);
         Self {
             anonymous: Client::new(format!("http://{}", instance.address)),
             state: instance.state,
+            _broadcaster: instance.broadcaster,
             database,
             inbox,
             handle,

@@ -1,0 +1,2 @@
+DROP FUNCTION notify_change CASCADE;
+DROP TABLE device_tokens, notifications, alerts;

@@ -1,0 +1,3 @@
+mod alerts;
+mod inbox;
+mod schedule;

@@ -1,12 +1,17 @@
-import { Redirect, Stack } from "expo-router";
+import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useMe } from "@/api/me";
-import type { User } from "@/api/types";
+import { canManageElections, useMe } from "@/api/me";
+
+interface RoleGuardProps {
+  /** An administrator passes either. */
+  minimumRole: "officer" | "admin";
+  children: ReactElement;
+}
 
 /** Leaves pages that the user's role no longer allows. The server refuses their requests anyway. */
-export function RoleGuard({ roles }: Readonly<{ roles: readonly User["role"][] }>): ReactElement {
-  const role = useMe().data?.role;
-  if (role && !roles.includes(role)) return <Redirect href="/" />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+export function RoleGuard({ minimumRole, children }: Readonly<RoleGuardProps>): ReactElement {
+  const user = useMe().data;
+  const isAllowed = minimumRole === "admin" ? user?.role === "admin" : canManageElections(user);
+  return user && !isAllowed ? <Redirect href="/" /> : children;
 }

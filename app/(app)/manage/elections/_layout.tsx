@@ -1,0 +1,12 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { RoleGuard } from "@/components/manage/role-guard";
+
+export default function ManagedElectionsLayout(): ReactElement {
+  return (
+    <RoleGuard minimumRole="officer">
+      <Stack screenOptions={{ headerShown: false }} />
+    </RoleGuard>
+  );
+}

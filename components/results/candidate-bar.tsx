@@ -40,8 +40,8 @@ export function CandidateBar({
 
   return (
     <View accessible role="listitem" aria-label={describeRow(row)} className="gap-1">
-      <View className="min-h-6 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="shrink grow flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+      <View className="flex-row flex-wrap items-end justify-end gap-x-3">
+        <View className="min-h-6 shrink grow basis-36 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text
             weight="semibold"
             color={outRoundNumber ? "secondary" : "foreground"}

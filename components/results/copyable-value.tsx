@@ -19,9 +19,11 @@ export function CopyableValue({ label, value }: Readonly<CopyableValueProps>): R
         {label}
       </Text>
       <View className="flex-row items-center rounded-tile bg-background pl-3">
-        <Text variant="caption" selectable className="flex-1 py-2.5 font-mono">
-          {value}
-        </Text>
+        <View className="flex-1 py-2.5">
+          <Text variant="caption" selectable className="font-mono">
+            {value}
+          </Text>
+        </View>
         <IconButton
           icon="copy-outline"
           size={18}

@@ -41,7 +41,6 @@ function describeQuestion({ method, seats, candidates }: Question): string {
 function describeTotals(result: QuestionResult, roundIndex: number): string {
   const { exhausted } = getRound(result, roundIndex);
   return [
-    result.quota !== null && text.quota(result.quota),
     text.answered(result.ballotCount),
     exhausted > 0 && text.exhaustedTotal(exhausted),
     text.abstained(result.abstainCount),
@@ -70,23 +69,27 @@ export function QuestionCard({ count, rules, turnout }: Readonly<QuestionCardPro
   );
   // The button takes a row itself, so hiding a single row would save nothing.
   const isCollapsible = rows.length > collapsedCount + 1;
-  // Under a long chart, the sentence would be off screen while the user steps through the rounds.
+  // Under a long chart, the explanation would be off screen while the user steps through the rounds.
   const isLong = rows.length > SHORT_CHART_ROW_COUNT;
 
   function selectRound(index: number): void {
     setSelectedIndex(index);
-    announceMessage(`${text.round(index + 1)}. ${describeRound(count, index)}`);
+    announceMessage(`${text.round(index + 1)}. ${describeRound(count, index).join(" ")}`);
   }
 
-  const sentence = describeRound(count, roundIndex);
-  const explanation = sentence && (
-    <View className="gap-0.5">
+  const paragraphs = describeRound(count, roundIndex);
+  const explanation = paragraphs.length > 0 && (
+    <View className="gap-1.5">
       {!isFinal && (
         <Text variant="caption" weight="semibold" color="secondary">
-          {text.rounds.ifVotingEndedNow}
+          {text.rounds.provisional}
         </Text>
       )}
-      <Text variant="callout">{sentence}</Text>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} variant="callout">
+          {paragraph}
+        </Text>
+      ))}
     </View>
   );
 
@@ -100,6 +103,11 @@ export function QuestionCard({ count, rules, turnout }: Readonly<QuestionCardPro
           {describeQuestion(question)}
         </Text>
       </View>
+      {result.quota !== null && (
+        <Text variant="caption" color="secondary" className="-mt-2">
+          {text.quota(result.quota)}
+        </Text>
+      )}
       {listNotices(count, rules, turnout).map(({ kind, title, message }) => (
         <Banner key={kind} {...NOTICE_STYLES[kind]} title={title} message={message} />
       ))}

@@ -8,7 +8,7 @@ export function ResultsSkeleton(): ReactElement {
   return (
     <Skeleton>
       <Card className="flex-row items-center gap-4">
-        <View className="h-23 w-23 rounded-full border-[9px] border-track" />
+        <View className="h-22 w-22 rounded-full border-[9px] border-track" />
         <View className="flex-1 gap-2.5">
           <SkeletonBlock className="h-4 w-1/3" />
           <SkeletonBlock className="h-3 w-4/5" />

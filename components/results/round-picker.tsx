@@ -63,15 +63,24 @@ export function RoundPicker({
     >
       {renderStep("play-skip-back", text.goToRound.first, 0)}
       {renderStep("chevron-back", text.goToRound.previous, roundIndex - 1)}
-      <Text
-        variant="callout"
-        weight="semibold"
-        isTabular
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="flex-1 text-center"
-      >
-        {text.roundOf(roundIndex + 1, roundCount)}
-      </Text>
+      <View accessible className="flex-1 flex-row flex-wrap justify-center gap-x-1 py-0.5">
+        <Text
+          variant="callout"
+          weight="semibold"
+          isTabular
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {text.round(roundIndex + 1)}
+        </Text>
+        <Text
+          variant="callout"
+          color="secondary"
+          isTabular
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {text.ofRounds(roundCount)}
+        </Text>
+      </View>
       {renderStep("chevron-forward", text.goToRound.next, roundIndex + 1)}
       {renderStep("play-skip-forward", text.goToRound.last, lastIndex)}
     </View>

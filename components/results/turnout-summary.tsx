@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { formatPercent } from "@/lib/format";
 import { messages } from "@/lib/i18n";
 
-const RING_SIZE = 92;
+const RING_SIZE = 88;
 
 export function TurnoutSummary({
   turnout,
@@ -20,7 +20,7 @@ export function TurnoutSummary({
   return (
     <View accessible className="flex-row flex-wrap items-center gap-4 p-4">
       <ProgressRing percent={percent} size={RING_SIZE * Math.max(fontScale, 1)}>
-        <Text variant="heading" isTabular>
+        <Text weight="bold" isTabular>
           {formatPercent(percent)}
         </Text>
       </ProgressRing>

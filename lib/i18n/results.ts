@@ -18,7 +18,7 @@ function selectVerb(names: string[], singular: string, plural: string): string {
 }
 
 const rounds = {
-  ifVotingEndedNow: "If voting ended now",
+  provisional: "From the ballots counted so far",
   wasEliminated: (names: string[]): string =>
     `${listNames(names)} ${selectVerb(names, "was eliminated", "were eliminated together")}`,
   surplusPassedOn: (name: string, surplus: number): string =>
@@ -94,7 +94,7 @@ export const results = {
   notCertified: "Not certified yet",
   countedSoFar: (countedCount: number, ballotCount: number): string =>
     `${formatNumber(countedCount)} of ${formatCount(ballotCount, "ballot")} counted so far`,
-  batchNote: "Ballots are counted in shuffled batches, so that no vote can be traced.",
+  batchNote: "Counted in shuffled batches, to keep votes secret.",
   hiddenTitles: {
     notOpenYet: "Voting hasn't opened",
     untilClose: "Results appear when voting closes",
@@ -104,14 +104,14 @@ export const results = {
     notOpenYet: "Turnout appears here once it does.",
     untilClose: "Until then nobody can see the count, not even the officers.",
     awaitingFirstBatch:
-      "To keep every vote secret, ballots are counted in shuffled batches. The chart appears after the first 30.",
+      "To keep votes secret, ballots are counted in shuffled batches. The chart appears after the first 30.",
   },
   countingTitle: "Counting the ballots",
   countingMessage: "Voting has closed. The results will appear here in a moment.",
 
   roundsLabel: (prompt: string): string => `Rounds of ${prompt}`,
   round: (number: number): string => `Round ${number}`,
-  roundOf: (number: number, count: number): string => `Round ${number} of ${count}`,
+  ofRounds: (count: number): string => `of ${count}`,
   finalRound: "Final",
   goToRound: {
     first: "First round",
@@ -132,7 +132,8 @@ export const results = {
   votes: (votes: number, percent: number | null): string =>
     percent === null ? describeVotes(votes) : `${describeVotes(votes)}, ${formatPercent(percent)}`,
   showFewer: "Show fewer",
-  quota: (votes: number): string => `Quota ${formatNumber(votes)}`,
+  quota: (votes: number): string =>
+    `The line marks the quota: ${describeVotes(votes)} win${votes === 1 ? "s" : ""} a seat.`,
   answered: (count: number): string => `${formatNumber(count)} answered`,
   exhaustedTotal: (votes: number): string => `${formatVotes(votes)} ran out of choices`,
   abstained: (count: number): string => `${formatNumber(count)} abstained`,
@@ -148,7 +149,7 @@ export const results = {
   copied: "Copied",
 
   exportLabel: "Export and recount",
-  exportDescription: "Get the anonymous ballots and check the count",
+  exportDescription: "Check the count yourself",
   exportSubtitle:
     "Anyone can repeat the count. The ballot files name no voter, and OpenSTV and OpaVote read them too.",
   exportResults: "Export results",

@@ -6,7 +6,7 @@ export const turnout = {
     `${formatNumber(ballotCount)} of ${formatCount(voterCount, "eligible student")}`,
   lateRegistrations: (count: number): string =>
     `Includes ${formatNumber(count)} who registered after voting opened`,
-  breakdownLink: "Turnout by hour and group",
+  breakdownLink: "By hour and group",
   byHour: "By hour",
   chartDescription: (total: number, busiestHour: string, busiestCount: number): string =>
     `${formatCount(total, "ballot")} over time. The busiest hour began ${busiestHour}, with ${formatNumber(busiestCount)}.`,

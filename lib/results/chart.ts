@@ -1,6 +1,6 @@
 import type { Candidate, Schemas } from "@/api/types";
 
-import { getRound, getVotes, isInstantRunoff, type Count } from "./count";
+import { getRound, getVotes, isInstantRunoff, type Count, type Round } from "./count";
 
 export type Standing =
   "winner" | "elected" | "leading" | "tied" | "vacant" | "eliminated" | "lowest";
@@ -25,8 +25,8 @@ export interface Chart {
   targetVotes: number | null;
 }
 
-/** Keeps the quota line clear of the end of the bars. */
-const QUOTA_SCALE_FACTOR = 1.25;
+/** Keeps the quota line in one position, except in a round with a larger surplus than this. */
+const QUOTA_SCALE_FACTOR = 1.5;
 
 function getWinnerStanding(
   { question, result, isFinal }: Count,
@@ -76,13 +76,13 @@ function sortCandidates({ question, result }: Count): Candidate[] {
 
 function getScale(
   { question, result }: Count,
+  round: Round,
   activeVotes: number,
   passThreshold: Schemas["PassThreshold"] | null,
 ): Omit<Chart, "rows"> {
+  if (result.ballotCount === 0) return { scaleVotes: activeVotes, targetVotes: null };
   if (result.quota !== null) {
-    const maxVotes = result.rounds
-      .flatMap(({ votes }) => votes)
-      .reduce((maximum, { count }) => Math.max(maximum, count), 0);
+    const maxVotes = Math.max(...round.votes.map(({ count }) => count));
     const scaleVotes = Math.max(maxVotes, result.quota * QUOTA_SCALE_FACTOR);
     return { scaleVotes, targetVotes: result.quota };
   }
@@ -118,5 +118,5 @@ export function buildChart(
       outRoundNumber: outIndex < 0 ? null : outIndex + 1,
     };
   });
-  return { rows, ...getScale(count, activeVotes, passThreshold) };
+  return { rows, ...getScale(count, round, activeVotes, passThreshold) };
 }

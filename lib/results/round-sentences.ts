@@ -109,13 +109,13 @@ function describeStvSelection(count: Count, round: Round): string[] {
 }
 
 /**
- * Explains a round of a ranked count: the transfer that produced it, then the decisions on its
- * totals. Returns null for a tally that has no decisions to explain.
+ * Explains a round of a ranked count in up to two paragraphs: the transfer that produced it, and
+ * the decisions on its totals. Other tallies have nothing to explain.
  */
-export function describeRound(count: Count, roundIndex: number): string | null {
+export function describeRound(count: Count, roundIndex: number): string[] {
   const { question, result } = count;
   if (question.method !== "ranked" || result.isFirstPreferencesOnly || result.ballotCount === 0) {
-    return null;
+    return [];
   }
 
   const round = getRound(result, roundIndex);
@@ -128,5 +128,5 @@ export function describeRound(count: Count, roundIndex: number): string | null {
           ...describeStvElections(count, round, result.quota),
           ...describeStvSelection(count, round),
         ];
-  return [...transfer, ...decisions].join(" ");
+  return [transfer.join(" "), decisions.join(" ")].filter(Boolean);
 }

@@ -3,6 +3,8 @@ import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 
+import { seedCampus, TEST_LOGINS } from "./seed";
+import { signIn } from "./support/api";
 import { createDatabase, dropDatabase, hasDatabase, runSql } from "./support/database";
 import { PREVIEW_ROOT, startMetro } from "./support/expo";
 import { type Inbox, startInbox } from "./support/inbox";
@@ -57,11 +59,14 @@ async function prepareDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
-async function seedIfEmpty(serverOptions: ServerOptions, _inbox: Inbox): Promise<void> {
+async function seedIfEmpty(serverOptions: ServerOptions, inbox: Inbox): Promise<void> {
   const users = await runSql(serverOptions.databaseUrl, "SELECT FROM users LIMIT 1");
   if (users.length === 0) {
     console.log("Seeding the campus...");
     await initializeCampus(serverOptions);
+    const { databaseUrl, port } = serverOptions;
+    const campus = { apiUrl: `http://127.0.0.1:${port}`, databaseUrl, inbox };
+    await seedCampus(campus, await signIn(campus, ADMIN_EMAIL));
   }
 }
 
@@ -109,7 +114,9 @@ async function startAll(inbox: Inbox): Promise<void> {
     summary.push(`Metro for phones http://${phoneHost}:${metroPort}`);
   }
   summary.push("", "Test logins (each code is printed here when it is mailed):");
-  summary.push(`Administrator    ${ADMIN_EMAIL}`);
+  for (const [label, email] of Object.entries(TEST_LOGINS)) {
+    summary.push(`${label.padEnd(17)}${email}`);
+  }
   console.log(`\nHustings is running. Ctrl-C stops it.\n\n${summary.join("\n")}\n`);
 }
 

@@ -27,7 +27,7 @@ pub struct Config {
     pub campus_time_zone: Tz,
     pub bind_address: SocketAddr,
     pub cors_origin: Option<HttpUrl>,
-    pub ios_app_id: Option<String>,
+    pub ios_app_id: Option<IosAppId>,
     pub android_package: Option<String>,
     pub android_fingerprints: Vec<CertificateFingerprint>,
 }
@@ -113,6 +113,23 @@ impl FromStr for SecretKey {
 impl fmt::Debug for SecretKey {
     fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
         formatter.write_str("SecretKey(redacted)")
+    }
+}
+
+/// An Apple team ID and a bundle identifier, joined by a dot.
+#[derive(Clone, serde::Serialize)]
+pub struct IosAppId(String);
+
+impl FromStr for IosAppId {
+    type Err = anyhow::Error;
+
+    fn from_str(text: &str) -> anyhow::Result<Self> {
+        let team_id = text.split_once('.').map_or("", |(team_id, _)| team_id);
+        ensure!(
+            team_id.len() == 10 && !team_id.contains(char::is_lowercase),
+            "expected TEAM_ID.BUNDLE_ID, like ABCDE12345.edu.example.hustings"
+        );
+        Ok(Self(text.to_owned()))
     }
 }
 

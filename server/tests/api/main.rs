@@ -6,12 +6,15 @@
 mod accounts;
 mod ballots;
 mod campus;
+mod cli;
 mod co_officers;
+mod contract;
 mod drafts;
 mod election_lists;
 mod history;
 mod lifecycle;
 mod live;
+mod logs;
 mod notifications;
 mod results;
 mod roster;

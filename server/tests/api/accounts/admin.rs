@@ -1,3 +1,4 @@
+use diesel::connection::SimpleConnection;
 use futures_util::future::join;
 use serde_json::{Value, json};
 
@@ -248,7 +249,6 @@ async fn pages_through_events_that_share_a_timestamp() {
 
 #[actix_web::test]
 async fn refuses_changes_to_audit_events_in_the_database() {
-    use diesel::connection::SimpleConnection;
     let server = TestServer::start().await;
 
     for sql in [

@@ -1,4 +1,5 @@
 use futures_util::future::join_all;
+use hustings_server::cleanup::delete_expired_rows;
 use serde_json::json;
 
 use crate::support::TestServer;
@@ -265,9 +266,7 @@ async fn keeps_a_lockout_through_the_cleanup() {
     cause_lockout(&server).await;
     server.age_codes("11 minutes");
 
-    hustings_server::cleanup::delete_expired_rows(&server.state)
-        .await
-        .unwrap();
+    delete_expired_rows(&server.state).await.unwrap();
 
     assert_eq!(server.request_code(EMAIL).await.status, 429);
 }
@@ -278,9 +277,7 @@ async fn deletes_the_address_of_an_unused_code_once_it_expires() {
     server.receive_code(EMAIL).await;
     server.age_codes("11 minutes");
 
-    hustings_server::cleanup::delete_expired_rows(&server.state)
-        .await
-        .unwrap();
+    delete_expired_rows(&server.state).await.unwrap();
 
     assert_eq!(server.database.count_rows("email_codes"), 0);
 }

@@ -1,8 +1,12 @@
 mod addresses;
 mod admin;
 mod codes;
+mod deletion;
+mod election_log;
 mod mail;
+mod options;
 mod passkeys;
-mod photos;
+pub mod photos;
 mod profile;
+mod roster;
 mod sessions;

@@ -5,7 +5,9 @@ use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, ImageEncoder, ImageFormat, Rgb, RgbImage};
 use reqwest::Method;
 
-use crate::support::{Client, Response, TestServer};
+use serde_json::json;
+
+use crate::support::{Client, Response, TestServer, build_question};
 
 /// A big-endian TIFF header and one entry: orientation 6, a quarter turn clockwise.
 const ROTATED_EXIF: &[u8] = b"MM\0*\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0\x06\0\0\0\0\0\0";
@@ -162,6 +164,28 @@ async fn deletes_an_unused_photo_after_a_week() {
     );
     assert_eq!(
         officer.get(new_photo["url"].as_str().unwrap()).await.status,
+        200
+    );
+}
+
+#[actix_web::test]
+async fn keeps_an_old_photo_that_a_candidate_has() {
+    let server = TestServer::start().await;
+    let officer = server.create_officer().await;
+    let photo = upload_photo(&officer, create_jpeg()).await.expect_success();
+    let mut question = build_question("single", &["A", "B"]);
+    question["candidates"][0]["photoId"] = photo["id"].clone();
+    server
+        .create_draft(json!({ "questions": [question] }))
+        .await;
+    server
+        .database
+        .execute("UPDATE photos SET created_at = now() - interval '8 days'");
+
+    delete_expired_rows(&server.state).await.unwrap();
+
+    assert_eq!(
+        officer.get(photo["url"].as_str().unwrap()).await.status,
         200
     );
 }

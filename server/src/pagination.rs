@@ -1,8 +1,9 @@
 //! Keyset pagination. A cursor is the sort key of a page's last row, opaque to clients.
 
 use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
-use serde::de::DeserializeOwned;
-use serde::{Deserialize, Serialize};
+use chrono::{DateTime, Utc};
+use serde::de::{self, DeserializeOwned};
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::IntoParams;
 
 use crate::error::{ApiError, ApiResult};
@@ -32,6 +33,17 @@ impl PageQuery {
             .map(Some)
             .ok_or_else(|| ApiError::invalid_field("cursor", "Refresh the list and try again."))
     }
+}
+
+/// For a time in a sort key. chrono parses earlier times than PostgreSQL accepts.
+pub fn deserialize_cursor_time<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<DateTime<Utc>, D::Error> {
+    let time = DateTime::deserialize(deserializer)?;
+    if time < DateTime::UNIX_EPOCH {
+        return Err(de::Error::custom("the cursor's time is before 1970"));
+    }
+    Ok(time)
 }
 
 /// Cuts `rows`, loaded with [`PAGE_QUERY_LIMIT`], to one page and returns the next page's cursor.

@@ -15,7 +15,7 @@ use super::voter::VOTER_JOINS_SQL;
 use crate::auth::current_user::{CurrentUser, Officer};
 use crate::db::Statement;
 use crate::error::ApiResult;
-use crate::pagination::{PAGE_QUERY_LIMIT, PageQuery, finish_page};
+use crate::pagination::{PAGE_QUERY_LIMIT, PageQuery, deserialize_cursor_time, finish_page};
 use crate::state::SharedState;
 use crate::users::model::Role;
 
@@ -71,6 +71,7 @@ struct SortKey {
     #[diesel(sql_type = Integer)]
     rank: i32,
     #[diesel(sql_type = Timestamptz)]
+    #[serde(deserialize_with = "deserialize_cursor_time")]
     time: DateTime<Utc>,
     #[diesel(sql_type = sql_types::Uuid)]
     id: Uuid,

@@ -78,6 +78,8 @@ async fn deliver_message(
         queued_at.elapsed() < QUEUE_TIMEOUT,
         "timeout in the mail queue"
     );
+    // lettre's own timeout does not bound a whole send. A connection that times out here returns to
+    // the pool in the middle of a command, and its next use fails and discards it.
     tokio::time::timeout(SEND_TIMEOUT, transport.send(message))
         .await
         .context("timeout while sending to SMTP_URL")?

@@ -21,6 +21,8 @@ use crate::users::model::{load_user, lock_user};
 use crate::validation::FieldErrors;
 
 const MAX_PASSKEY_COUNT: i64 = 20;
+/// WebAuthn's limit. webauthn-rs accepts 4,096 bytes, more than an index entry can hold.
+const MAX_CREDENTIAL_ID_BYTES: usize = 1023;
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     routes
@@ -124,6 +126,11 @@ fn insert_passkey(
     name: &str,
     credential: &webauthn_rs::prelude::Passkey,
 ) -> ApiResult<Passkey> {
+    if credential.cred_id().len() > MAX_CREDENTIAL_ID_BYTES {
+        return Err(create_rejection(
+            "the credential id exceeds MAX_CREDENTIAL_ID_BYTES",
+        ));
+    }
     lock_user(connection, user_id)?;
     require_room_for_passkey(connection, user_id)?;
     diesel::insert_into(passkeys::table)

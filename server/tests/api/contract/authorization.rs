@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::document::Document;
 use super::routes::{Access, ROUTES};
-use super::samples::{arrange_sample, create_user, ends_session};
+use super::samples::{arrange_sample, create_user};
 use crate::support::TestServer;
 
 #[derive(Clone, Copy, PartialEq)]
@@ -74,7 +74,7 @@ async fn find_violations(caller: Caller) -> Vec<String> {
         if let Err(error) = document.check_response(route, &response) {
             violations.push(format!("{route}: {error}"));
         }
-        if ends_session(route) {
+        if matches!(route, "POST /auth/sign-out" | "DELETE /me") {
             user = create_user(&server, caller.get_role()).await;
         }
     }

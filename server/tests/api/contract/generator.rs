@@ -252,5 +252,6 @@ pub fn generate_requests(document: &Document, sample: &Sample, rng: &mut StdRng)
             ..sample.clone()
         });
     }
+    requests.push(sample.clone());
     requests
 }

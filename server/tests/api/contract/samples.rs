@@ -304,7 +304,3 @@ pub async fn create_user(server: &TestServer, role: &str) -> Client {
     ));
     user
 }
-
-pub fn ends_session(route: &str) -> bool {
-    matches!(route, "POST /auth/sign-out" | "DELETE /me")
-}

@@ -1,14 +1,28 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native-css/components";
 
 import { AppMark } from "@/components/ui/app-mark";
 import { PrivateView } from "@/components/ui/private-view";
-import { useIsContentHidden, useIsLocked } from "@/store/lock";
+import { useServices } from "@/services";
+import { useIsContentHidden, useIsLocked, useIsLockEnabled } from "@/store/lock";
 
 import { LockScreen } from "./lock-screen";
 
+/** Android takes its app switcher picture before the app is told, so a cover would be too late. */
+function useScreenCaptureBlock(): void {
+  const services = useServices();
+  const isLockEnabled = useIsLockEnabled();
+
+  useEffect(() => {
+    if (!isLockEnabled) return undefined;
+    services.setScreenCaptureBlocked(true);
+    return () => services.setScreenCaptureBlocked(false);
+  }, [services, isLockEnabled]);
+}
+
 /** Mounts `children` after the first unlock, and covers them when the app locks again. */
 export function LockGate({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  useScreenCaptureBlock();
   const isLocked = useIsLocked();
   const isContentHidden = useIsContentHidden();
   const [isMounted, setIsMounted] = useState(!isLocked);

@@ -10,6 +10,6 @@ export const biometrics: Biometrics = {
       return "unavailable";
     }
     updateState({ biometricPrompts: [...biometricPrompts, promptMessage] });
-    return biometricResult;
+    return biometricResult === "pending" ? new Promise(() => {}) : biometricResult;
   },
 };

@@ -10,7 +10,8 @@ import type {
 /** The simulated phone: how it answers, and what the app has asked of it. */
 export interface StandInState {
   biometricKind: BiometricKind | null;
-  biometricResult: BiometricResult;
+  /** With "pending", the prompt is never answered. */
+  biometricResult: BiometricResult | "pending";
   biometricPrompts: string[];
   notificationPermission: NotificationPermission;
   /** The user's answer to the permission prompt. */

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import type { Campus } from "./campus";
 
@@ -21,4 +21,11 @@ export async function fillSingleChoiceBallot(page: Page, candidateName = "Amara 
   await getButton(page, "Vote").click();
   await page.getByRole("radio", { name: candidateName }).click();
   await getButton(page, "Review").click();
+}
+
+/** Starts on Profile. */
+export async function turnOnLock(page: Page) {
+  const lockSwitch = page.getByRole("switch", { name: "Biometric lock" });
+  await lockSwitch.click();
+  await expect(lockSwitch).toBeChecked();
 }

@@ -10,7 +10,8 @@ import {
 import { api, readData } from "./client";
 import type { Election, Schemas } from "./types";
 
-export type Segment = Schemas["Segment"];
+type ListQuery = NonNullable<operations["list_elections"]["parameters"]["query"]>;
+export type Segment = NonNullable<ListQuery["segment"]>;
 
 export const electionKeys = {
   all: ["elections"],

@@ -14,7 +14,6 @@ use crate::db::Statement;
 use crate::elections::current::run_due_transitions;
 use crate::elections::model::ElectionType;
 use crate::elections::turnout::{TURNOUT_COUNTS_SQL, Turnout, TurnoutCounts, compute_percent};
-use crate::elections::voter::VOTER_JOINS_SQL;
 use crate::error::ApiResult;
 use crate::state::SharedState;
 
@@ -82,11 +81,18 @@ async fn get_history(state: SharedState, user: CurrentUser) -> ApiResult<Json<Hi
 
 /// Returns the elections that the user voted in or missed, by closing time.
 fn load_record(connection: &mut PgConnection, user_id: Uuid) -> QueryResult<Vec<RecordRow>> {
+    // OFFSET 0 forces one index lookup per election. Given a join, the planner scans every roll.
     Statement::new(format!(
         "SELECT e.id AS election_id, e.title, e.election_type, e.status <> 'open' AS is_closed,
-                p.voted_at, p.receipt_code, t.*
-         FROM elections e {VOTER_JOINS_SQL}, LATERAL ({TURNOUT_COUNTS_SQL}) t
-         WHERE r.is_eligible AND (e.status <> 'open' OR p.user_id IS NOT NULL)
+                entry.*, t.*
+         FROM elections e, LATERAL (
+             SELECT p.voted_at, p.receipt_code
+             FROM voter_roll r
+             LEFT JOIN participations p ON (p.election_id, p.user_id) = (r.election_id, r.voter_id)
+             WHERE (r.election_id, r.user_id) = (e.id, $1) AND r.is_eligible
+             OFFSET 0
+         ) entry, LATERAL ({TURNOUT_COUNTS_SQL}) t
+         WHERE e.status <> 'open' OR entry.voted_at IS NOT NULL
          ORDER BY e.ends_at, e.id"
     ))
     .bind::<sql_types::Uuid, _>(user_id)

@@ -43,7 +43,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     let instance = start_instance(config, Arc::new(WebSocketGateway))?;
     let mut scheduler = jobs::start_scheduler(&instance.state).await?;
     #[cfg(unix)]
-    close_sockets_on_sigterm(instance.state.clone())?;
+    close_sockets_on_sigterm(&instance)?;
     tracing::info!(address = %instance.address, "listening");
     instance.server.await?;
     scheduler.shutdown().await?;
@@ -53,13 +53,16 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
 
 /// On SIGTERM Actix waits for its connections to end, which a WebSocket does not do by itself.
 #[cfg(unix)]
-fn close_sockets_on_sigterm(state: SharedState) -> std::io::Result<()> {
+fn close_sockets_on_sigterm(instance: &Instance) -> std::io::Result<()> {
     use tokio::signal::unix::{SignalKind, signal};
 
+    let (state, server) = (instance.state.clone(), instance.server.handle());
     let mut signals = signal(SignalKind::terminate())?;
     tokio::spawn(async move {
         signals.recv().await;
         state.live.shut_down();
+        // Actix misses a signal that arrives before its own handler is installed.
+        server.stop(true).await;
     });
     Ok(())
 }

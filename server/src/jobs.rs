@@ -12,7 +12,7 @@ use crate::notifications::jobs::send_due_reminders;
 use crate::state::SharedState;
 
 const EVERY_SECOND: &str = "* * * * * *";
-const EVERY_HOUR: &str = "0 17 * * * *";
+const EVERY_MINUTE: &str = "0 * * * * *";
 
 pub async fn start_scheduler(state: &SharedState) -> Result<JobScheduler, JobSchedulerError> {
     let jobs = [
@@ -22,7 +22,7 @@ pub async fn start_scheduler(state: &SharedState) -> Result<JobScheduler, JobSch
         create_job("reminders", EVERY_SECOND, state, |state| async move {
             send_due_reminders(&state).await
         })?,
-        create_job("cleanup", EVERY_HOUR, state, |state| async move {
+        create_job("cleanup", EVERY_MINUTE, state, |state| async move {
             delete_expired_rows(&state).await
         })?,
     ];

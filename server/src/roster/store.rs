@@ -12,12 +12,11 @@ use crate::schema::{sessions, users};
 use crate::users::deletion::erase_users;
 use crate::users::model::{ProfileField, Role};
 
-/// Returns the elections that gained a late registration.
 pub fn apply_plan(
     connection: &mut PgConnection,
     keys: &BallotKeys,
     plan: &RosterPlan,
-) -> QueryResult<Vec<Uuid>> {
+) -> QueryResult<()> {
     let changed_users = find_changed_users(plan, |listing, user| {
         let (new, old) = (&listing.values, &user.values);
         has_new_student_id(listing, user)

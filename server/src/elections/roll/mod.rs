@@ -41,16 +41,14 @@ pub(super) fn write_voter_roll(
 
 /// Enters new students into the open elections. A student who matches a tombstone inherits its state.
 /// Any other is a late registration where the filters match.
-///
-/// Returns the elections that gained a late registration.
 pub fn register_students(
     connection: &mut PgConnection,
     keys: &BallotKeys,
     user_ids: &[Uuid],
-) -> QueryResult<Vec<Uuid>> {
+) -> QueryResult<()> {
     let election_ids = find_open_elections(connection)?;
     if election_ids.is_empty() {
-        return Ok(Vec::new());
+        return Ok(());
     }
     tombstones::inherit_states(connection, keys, &election_ids, user_ids)?;
 
@@ -67,11 +65,8 @@ pub fn register_students(
     .bind::<Array<sql_types::Uuid>, _>(&election_ids)
     .bind::<Array<sql_types::Uuid>, _>(user_ids)
     .load(connection)?;
-    let late_election_ids: Vec<Uuid> = rows.into_iter().map(|row| row.id).collect();
-    for &election_id in &late_election_ids {
-        notify_instances(connection, Channel::RoomChanged, election_id)?;
-    }
-    Ok(late_election_ids)
+    rows.into_iter()
+        .try_for_each(|row| notify_instances(connection, Channel::RoomChanged, row.id))
 }
 
 /// Erases what a closing election kept only to recognize a returning student.

@@ -25,17 +25,18 @@ const HOURS_SQL: &str = "
     FROM participations WHERE election_id = $1
     GROUP BY 1 ORDER BY 1";
 
+/// Every participation has a roll entry, so `FULL JOIN` gives the rows of a `LEFT JOIN`. It rules out
+/// the quadratic nested loop that PostgreSQL picks for an election that its statistics do not know.
 const GROUPS_SQL: &str = "
     SELECT
         CASE WHEN GROUPING(r.class_year) = 0 THEN 'classYear'
              WHEN GROUPING(r.department) = 0 THEN 'department'
              ELSE 'hall' END AS dimension,
         coalesce(r.class_year::text, r.department, r.residence_hall) AS label,
-        count(*) AS eligible_count,
+        count(r.user_id) AS eligible_count,
         count(p.user_id) AS ballot_count
-    FROM voter_roll r
-    LEFT JOIN participations p ON (p.election_id, p.user_id) = (r.election_id, r.voter_id)
-    WHERE r.election_id = $1 AND r.is_eligible AND r.user_id = r.voter_id
+    FROM (SELECT * FROM voter_roll WHERE election_id = $1 AND is_eligible AND user_id = voter_id) r
+    FULL JOIN (SELECT user_id FROM participations WHERE election_id = $1) p ON p.user_id = r.voter_id
     GROUP BY GROUPING SETS (r.class_year, r.department, r.residence_hall)
     ORDER BY label";
 

@@ -8,7 +8,7 @@ use std::str::FromStr;
 use anyhow::{anyhow, ensure};
 use chrono_tz::Tz;
 use lettre::message::Mailbox;
-use url::Url;
+use url::{Host, Url};
 
 const DEFAULT_BIND_ADDRESS: ([u8; 4], u16) = ([127, 0, 0, 1], 8080);
 const DEFAULT_DATABASE_POOL_SIZE: u32 = 16;
@@ -189,6 +189,11 @@ impl FromStr for SmtpUrl {
             matches!(url.scheme(), "smtp" | "smtps"),
             "expected an smtps:// or smtp:// URL"
         );
+        // lettre passes the bracketed address to the resolver, so every send would fail.
+        ensure!(
+            !matches!(url.host(), Some(Host::Ipv6(_))),
+            "expected a host name or an IPv4 address"
+        );
         let requires_tls = url.scheme() == "smtps" || url.query() == Some("tls=required");
         ensure!(
             requires_tls || url.host_str().is_some_and(is_loopback_host),
@@ -199,7 +204,7 @@ impl FromStr for SmtpUrl {
 }
 
 fn is_loopback_host(host: &str) -> bool {
-    let address = host.trim_matches(['[', ']']).parse::<IpAddr>();
+    let address = host.parse::<IpAddr>();
     host == "localhost" || address.is_ok_and(|address| address.is_loopback())
 }
 
@@ -219,13 +224,17 @@ mod tests {
     }
 
     #[test]
+    fn refuses_an_ipv6_address_as_the_smtp_host() {
+        assert!("smtps://[::1]".parse::<SmtpUrl>().is_err());
+    }
+
+    #[test]
     fn accepts_smtp_over_tls_or_to_a_loopback_host() {
         for url in [
             "smtps://user:password@mail.example.edu",
             "smtp://mail.example.edu:587?tls=required",
             "smtp://localhost:1025",
             "smtp://127.0.0.1:1025",
-            "smtp://[::1]:1025",
         ] {
             assert!(url.parse::<SmtpUrl>().is_ok(), "{url}");
         }

@@ -8,9 +8,11 @@ use uuid::Uuid;
 
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::Admin;
-use crate::db::locks::{Lock, lock_exclusive};
+use crate::db::locks::{Lock, lock_exclusive, lock_shared};
+use crate::elections::current::run_due_transitions;
+use crate::elections::roll::record_tombstones;
 use crate::error::{ApiError, ApiResult};
-use crate::schema::allowed_domains;
+use crate::schema::{allowed_domains, users};
 use crate::state::SharedState;
 use crate::users::email::EmailAddress;
 
@@ -104,8 +106,10 @@ async fn remove_domain(
     domain: Path<String>,
 ) -> ApiResult<HttpResponse> {
     let domain = parse_domain(&domain).ok_or_else(ApiError::not_found)?;
+    run_due_transitions(&state).await?;
     state
-        .run_transaction(move |connection, _| {
+        .run_transaction(move |connection, state| {
+            lock_shared(connection, Lock::VoterRolls)?;
             lock_exclusive(connection, Lock::Administration)?;
             let domains = load_domains(connection)?;
             if !domains.contains(&domain) {
@@ -115,6 +119,12 @@ async fn remove_domain(
                 let message = "This is the only domain. Add another before you remove it.";
                 return Err(ApiError::conflict("last_domain", message));
             }
+            // The local parts of this domain become free to register on the others.
+            let user_ids = users::table
+                .filter(users::email.like(format!("%@{domain}")))
+                .select(users::id)
+                .load(connection)?;
+            record_tombstones(connection, &state.ballot_keys, &user_ids)?;
             diesel::delete(allowed_domains::table.find(&domain)).execute(connection)?;
             Ok(NewAuditEvent::new(AuditAction::DomainRemoved, admin.id)
                 .with_detail(domain)

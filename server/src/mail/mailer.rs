@@ -65,6 +65,9 @@ async fn process_queue(transport: Transport, mut receiver: mpsc::Receiver<Delive
             let result = deliver_message(transport, delivery.message, delivery.queued_at).await;
             // Fails only if the request was dropped, and then nobody needs the result.
             let _ = delivery.result_sender.send(result);
+            // lettre returns the connection to its pool in a spawned task. If the next delivery
+            // started first, it would open a further connection.
+            tokio::task::yield_now().await;
         })
         .await;
 }

@@ -1,4 +1,5 @@
 use futures_util::future::join;
+use serde_json::json;
 
 use crate::support::TestServer;
 
@@ -93,4 +94,26 @@ async fn refuses_a_code_whose_domain_was_removed_after_it_was_sent() {
     let response = server.verify_code("ana@student.example.edu", &code).await;
 
     assert_eq!(response.get_error(), (422, "domain_not_allowed"));
+}
+
+#[actix_web::test]
+async fn gives_no_second_vote_when_a_removed_domain_frees_a_local_part() {
+    let server = TestServer::start().await;
+    let student = server
+        .create_student_with(json!({ "email": "ana@student.example.edu" }))
+        .await;
+    let election = server.create_open_election(json!({})).await;
+    election.vote(&student, &["A"]).await.expect_success();
+    let admin = server.create_admin().await;
+    admin
+        .delete("/admin/domains/student.example.edu")
+        .await
+        .expect_success();
+    let second_account = server
+        .create_student_with(json!({ "email": "ana@example.edu" }))
+        .await;
+
+    let response = election.vote(&second_account, &["A"]).await;
+
+    assert_eq!(response.get_error(), (409, "already_voted"));
 }

@@ -111,6 +111,6 @@ async fn signs_in_a_crowd_from_one_ip_address_over_few_connections() {
     join_all(emails.iter().map(|email| server.sign_in(email))).await;
 
     assert_eq!(server.database.count_rows("sessions"), 120);
-    // lettre returns a connection to its pool in a task, so a send can start just before that.
-    assert!(server.inbox.get_connection_count() <= 40);
+    let connection_count = server.inbox.get_connection_count();
+    assert!(connection_count <= 16, "{connection_count}");
 }

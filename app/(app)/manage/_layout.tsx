@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { RoleGuard } from "@/components/manage/role-guard";
 
-export default function ManagedElectionsLayout(): ReactElement {
+export default function ManageLayout(): ReactElement {
   return (
     <RoleGuard minimumRole="officer">
       <Stack screenOptions={{ headerShown: false }} />

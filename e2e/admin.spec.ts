@@ -1,7 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import { expect, getData, test } from "./support";
-import { confirmAction, getTextbox, pickFile, pressRow } from "./support/manage-steps";
+import {
+  confirmAction,
+  getTextbox,
+  openManageTab,
+  pickFile,
+  pressRow,
+} from "./support/manage-steps";
 import { getButton, requestSignInCode, signInByCode } from "./support/steps";
 
 const ROSTER = `Email,Student ID,Name,Class year
@@ -34,7 +40,7 @@ test("the Manage tab appears and disappears without signing in again", async ({
   const manageTab = studentPhone.page.getByRole("tab", { name: "Manage" });
   await expect(studentPhone.page.getByText("No elections yet.")).toBeVisible();
   await expect(manageTab).toBeHidden();
-  await phone.open({ account: await campus.createAdmin(), path: "/manage" });
+  await openManageTab(phone, await campus.createAdmin());
   await pressRow(page, "Admin");
   await pressRow(page, "Roles");
   await getTextbox(page, "Search by e-mail").fill("leo@");

@@ -9,7 +9,9 @@ import {
   getTextbox,
   getVisibleText,
   openEditor,
+  openManageTab,
   pickFile,
+  pressManageTab,
   pressRow,
   saveDraft,
 } from "./support/manage-steps";
@@ -21,7 +23,7 @@ test.describe("on a phone in another time zone", () => {
   test("an officer who enters 09:00 gets 09:00 campus time", async ({ campus, phone, page }) => {
     const { fetchElection } = await openEditor(campus, phone);
 
-    await page.getByLabel("Voting opens").fill("2099-01-12T09:00");
+    await getTextbox(page, "Voting opens").fill("2099-01-12T09:00");
     await saveDraft(page);
 
     await expect(page.getByText("Opens Mon, Jan 12, 2099, 9:00 AM CST")).toBeVisible();
@@ -37,8 +39,8 @@ test("a window across a daylight-saving change closes at the time shown", async 
   const { fetchElection } = await openEditor(campus, phone);
 
   // Chicago's clocks go forward on March 8, 2099.
-  await page.getByLabel("Voting opens").fill("2099-03-07T09:00");
-  await page.getByLabel("Voting closes").fill("2099-03-09T17:00");
+  await getTextbox(page, "Voting opens").fill("2099-03-07T09:00");
+  await getTextbox(page, "Voting closes").fill("2099-03-09T17:00");
   await saveDraft(page);
 
   await expect(page.getByText("Closes Mon, Mar 9, 2099, 5:00 PM")).toBeVisible();
@@ -81,7 +83,7 @@ test("edits survive an expired session", async ({ campus, phone, page }) => {
 
   await getButton(page, "Save draft").click();
   await signInByCode(page, campus, officer.user.email);
-  await page.getByRole("tab", { name: "Manage" }).click();
+  await pressManageTab(page);
   await pressRow(page, "Continue editing");
   await saveDraft(page);
 
@@ -89,12 +91,13 @@ test("edits survive an expired session", async ({ campus, phone, page }) => {
 });
 
 test("a new election survives a restart", async ({ campus, phone, page }) => {
-  await phone.open({ account: await campus.createOfficer(), path: "/manage" });
+  await openManageTab(phone, await campus.createOfficer());
   await getButton(page, "New election").click();
   await getTextbox(page, "Title").fill("Spring Election");
   await addQuestion(page, "President", ["Amara Okafor"]);
 
-  await page.goto("/manage");
+  await page.goto("/");
+  await pressManageTab(page);
   await pressRow(page, "Continue editing");
 
   await expect(getTextbox(page, "Title")).toHaveValue("Spring Election");
@@ -172,7 +175,7 @@ test("reordering and removing candidates is saved", async ({ campus, phone, page
   });
   await pressRow(page, "President");
 
-  await getButton(page, "Reorder or remove candidates").click();
+  await getButton(page, "Edit candidates").click();
   await getButton(page, "Move Mei up").click();
   await confirmAction(page, "Remove Amara", "Remove");
   await getButton(page, "Done").click();

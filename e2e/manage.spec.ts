@@ -6,6 +6,8 @@ import {
   getTextbox,
   getVisibleText,
   openManagedElection,
+  openManageTab,
+  pressManageTab,
   pressRow,
   saveDraft,
 } from "./support/manage-steps";
@@ -17,7 +19,7 @@ test("acceptance check 3: publishing a question with one candidate is refused", 
   page,
 }) => {
   const account = await campus.createOfficer();
-  await phone.open({ account, path: "/manage" });
+  await openManageTab(phone, account);
   await getButton(page, "New election").click();
   await getTextbox(page, "Title").fill("Chess Club Officers");
   await addQuestion(page, "President", ["Amara Okafor"]);
@@ -53,6 +55,15 @@ test("a publish problem leads to the question where it is fixed", async ({
   await expectStatus(page, "Scheduled");
 });
 
+test("a problem with the end time leads to the schedule", async ({ campus, phone, page }) => {
+  await openManagedElection(campus, phone, { endsAt: "2020-01-01T00:00:00Z" });
+  await getButton(page, "Publish").click();
+
+  await pressRow(page, "The end time has already passed.");
+
+  await expect(getTextbox(page, "Voting closes")).toBeInViewport();
+});
+
 test("an officer runs a whole election through the screens", async ({
   campus,
   phone,
@@ -64,7 +75,7 @@ test("an officer runs a whole election through the screens", async ({
   await phone.open({ account: await campus.createOfficer() });
 
   await test.step("create, publish and open", async () => {
-    await page.getByRole("tab", { name: "Manage" }).click();
+    await pressManageTab(page);
     await getButton(page, "Create an election").click();
     await getTextbox(page, "Title").fill("Spring Election");
     await addQuestion(page, "President", ["Amara Okafor", "Daniel Reyes"]);
@@ -169,11 +180,7 @@ test("a deleted draft leaves the Manage tab", async ({ campus, phone, page }) =>
   await expect(page.getByText("Run your first election")).toBeVisible();
 });
 
-test("a co-officer finds the election in their own Manage tab", async ({
-  campus,
-  phone,
-  page,
-}) => {
+test("a co-officer finds the election in their own Manage tab", async ({ campus, phone, page }) => {
   const coOfficer = await campus.createOfficer({ displayName: "Leo Martin" });
   const { election } = await openManagedElection(campus, phone);
 
@@ -182,13 +189,13 @@ test("a co-officer finds the election in their own Manage tab", async ({
   await getButton(page, "Add").click();
 
   await expect(page.getByText("Leo Martin")).toBeVisible();
-  await phone.open({ account: coOfficer, path: "/manage" });
+  await openManageTab(phone, coOfficer);
   await pressRow(page, election.title);
   await expect(getButton(page, "Publish")).toBeVisible();
 });
 
 test("an officer adds, renames and removes a list entry", async ({ campus, phone, page }) => {
-  await phone.open({ account: await campus.createOfficer(), path: "/manage" });
+  await openManageTab(phone, await campus.createOfficer());
   await pressRow(page, "Campus lists");
   await page.getByRole("tab", { name: "Halls" }).click();
 

@@ -3,11 +3,11 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { createContext, use, useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { applyFieldErrors, hasErrorCode } from "@/api/errors";
 import { createElection, replaceElection, updateElection } from "@/api/management";
 import type { Election, Schemas } from "@/api/types";
-import type { ConfirmSheetProps } from "@/components/ui/confirm-sheet";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useSheet, type Sheet } from "@/hooks/use-sheet";
@@ -34,7 +34,8 @@ export interface ElectionEditor {
   /** Erases the edits and leaves the editor. */
   discard: () => void;
   conflictSheet: Sheet<Conflict>;
-  discardSheetProps: ConfirmSheetProps;
+  /** The question that going back asks while there are unsaved edits. */
+  leaving: { isOpen: boolean; stay: () => void; keepEdits: () => void; discardEdits: () => void };
 }
 
 export const ElectionEditorContext = createContext<ElectionEditor | null>(null);
@@ -112,6 +113,7 @@ export function useElectionEditorState(
   });
 
   function save(mode: SaveMode = electionId === NEW_ELECTION_ID ? "create" : "update"): void {
+    Keyboard.dismiss();
     void form.handleSubmit(
       (values) => saving.mutate({ mode, values }),
       (errors) => showToast(findErrorMessage(errors) ?? messages.common.unknownError, "error"),
@@ -130,9 +132,11 @@ export function useElectionEditorState(
       router.back();
     },
     conflictSheet,
-    discardSheetProps: {
-      ...guard.sheetProps,
-      onConfirm: () => {
+    leaving: {
+      isOpen: guard.sheetProps.isOpen,
+      stay: guard.sheetProps.onClose,
+      keepEdits: guard.sheetProps.onConfirm,
+      discardEdits: () => {
         eraseEdits();
         guard.sheetProps.onConfirm();
       },

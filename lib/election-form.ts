@@ -63,6 +63,10 @@ export function createCandidateValues(kind: Schemas["CandidateKind"]): Candidate
   return { key: createKey(), kind, name, statement: "", photoId: null, photoUrl: null };
 }
 
+export function createYesNoCandidates(): CandidateValues[] {
+  return [createCandidateValues("yes"), createCandidateValues("no")];
+}
+
 export function createQuestionValues(type: Schemas["ElectionType"]): QuestionValues {
   return {
     key: createKey(),
@@ -70,8 +74,7 @@ export function createQuestionValues(type: Schemas["ElectionType"]): QuestionVal
     method: "single",
     maxSelections: 2,
     seats: 1,
-    candidates:
-      type === "initiative" ? [createCandidateValues("yes"), createCandidateValues("no")] : [],
+    candidates: type === "initiative" ? createYesNoCandidates() : [],
   };
 }
 

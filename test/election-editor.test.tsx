@@ -127,7 +127,7 @@ describe("unsaved edits", () => {
 
     goBack();
 
-    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+    expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
   });
 
   it("erases them on Discard", async () => {
@@ -139,6 +139,17 @@ describe("unsaved edits", () => {
 
     await screen.findByRole("heading", { name: "Manage election" });
     expect(getStoredEdits()).not.toContain("Spring");
+  });
+
+  it("restores them after Finish later", async () => {
+    await openEditor();
+    await enterText("Title", "Spring");
+    goBack();
+
+    await pressButton("Finish later");
+    await pressButton("Continue editing");
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Spring");
   });
 
   it("erases them after a save", async () => {
@@ -188,6 +199,18 @@ describe("questions and candidates", () => {
     });
   });
 
+  it("turns an empty question into a Yes or No question", async () => {
+    await openEditor({ questions: [buildQuestion("ranked", [], { seats: 2 })] });
+    await pressButton(/President/);
+
+    fireEvent(screen.getByLabelText("Yes or No"), "valueChange", true);
+    goBack();
+
+    expect(await saveDraft()).toMatchObject({
+      questions: [{ method: "single", seats: 1, candidates: [{ kind: "yes" }, { kind: "no" }] }],
+    });
+  });
+
   it("drops a question that was left blank", async () => {
     await openEditor({ questions: [] });
 
@@ -218,7 +241,7 @@ describe("questions and candidates", () => {
     goBack();
     goBack();
 
-    await pressButton("Reorder or remove questions");
+    await pressButton("Edit questions");
     await pressButton("Move Treasurer up");
 
     expect(await saveDraft()).toMatchObject({
@@ -236,7 +259,7 @@ describe("questions and candidates", () => {
     goBack();
     goBack();
 
-    await pressButton("Reorder or remove questions");
+    await pressButton("Edit questions");
     await pressButton("Remove President");
     await pressButton("Remove");
 
@@ -284,7 +307,7 @@ describe("photos", () => {
     await pressButton("Add photo");
     await screen.findByText("Uploading… 0%");
     goBack();
-    await pressButton("Reorder or remove candidates");
+    await pressButton("Edit candidates");
     await pressButton("Move Amara down");
     goBack();
 

@@ -65,7 +65,6 @@ export function DomainList(): ReactElement {
       <AddForm
         label={text.newDomain}
         hint={text.domainHint}
-        placeholder={text.domainPlaceholder}
         keyboardType="url"
         schema={domainSchema}
         onAdd={addDomain}

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native-css/components";
 
 import { useConfig } from "@/api/config";
 import { useEditableElection } from "@/api/management";
 import type { Schemas } from "@/api/types";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { QueryState } from "@/components/ui/query-state";
 import { Page } from "@/components/ui/screen";
 import { ElectionEditorContext, useElectionEditorState } from "@/hooks/use-election-editor";
@@ -18,6 +18,7 @@ import { getEdits } from "@/store/officer-edits";
 import { useUserId } from "@/store/session";
 
 import { ConflictSheet } from "./conflict-sheet";
+import { LeaveSheet } from "./leave-sheet";
 
 interface EditorProviderProps {
   electionId: string;
@@ -37,9 +38,12 @@ function EditorForm({
   const editor = useElectionEditorState(electionId, initialValues, config.limits);
   return (
     <ElectionEditorContext value={editor}>
-      {children}
+      {/* A change made during a save would be erased with the saved ones. */}
+      <View className="flex-1" style={{ pointerEvents: editor.pendingMode ? "none" : "auto" }}>
+        {children}
+      </View>
       <ConflictSheet />
-      <ConfirmSheet {...editor.discardSheetProps} />
+      <LeaveSheet />
     </ElectionEditorContext>
   );
 }

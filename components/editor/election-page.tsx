@@ -1,5 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { useRef, useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
+import type { LayoutChangeEvent } from "react-native";
+import { View } from "react-native-css/components";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -41,9 +45,20 @@ export function ElectionPage(): ReactElement {
   const [isRestored] = useState(() => getEdits({ userId, electionId })?.election !== undefined);
   const type = useWatch({ control, name: "type" });
   const isUploadingPhoto = useIsUploadingPhoto();
+  const { field } = useLocalSearchParams<{ field?: string }>();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasScrolled = useRef(false);
+
+  /** Reveals the section that a publish problem led here for, once it has a position. */
+  function revealSection(sectionField: string, event: LayoutChangeEvent): void {
+    if (field !== sectionField || hasScrolled.current) return;
+    hasScrolled.current = true;
+    scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y, animated: false });
+  }
 
   return (
     <Page
+      scrollRef={scrollRef}
       title={electionId === NEW_ELECTION_ID ? text.newTitle : text.editTitle}
       footer={
         <Button
@@ -55,13 +70,7 @@ export function ElectionPage(): ReactElement {
     >
       <OfflineBanner />
       {isRestored && <Banner icon="time-outline" message={text.restored} />}
-      <TextField
-        control={control}
-        name="title"
-        label={text.title}
-        placeholder={text.titlePlaceholder}
-        autoCapitalize="words"
-      />
+      <TextField control={control} name="title" label={text.title} autoCapitalize="words" />
       <SelectField control={control} name="type" label={text.type} options={TYPE_OPTIONS} />
       <TextField
         control={control}
@@ -71,9 +80,15 @@ export function ElectionPage(): ReactElement {
         multiline
       />
       <QuestionList />
-      {type === "initiative" && <PassFields />}
+      {type === "initiative" && (
+        <View className="gap-3" onLayout={(event) => revealSection("passThreshold", event)}>
+          <PassFields />
+        </View>
+      )}
       <EligibilityRow />
-      <ScheduleFields />
+      <View className="gap-3" onLayout={(event) => revealSection("endsAt", event)}>
+        <ScheduleFields />
+      </View>
       <SectionHeader title={text.results} />
       <RadioField name="resultsVisibility" label={text.results} options={VISIBILITY_OPTIONS} />
       <RulesField />

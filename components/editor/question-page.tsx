@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
-import { RowGroup } from "@/components/ui/row";
+import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { goBack, Page } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { TextField } from "@/components/ui/text-field";
 import { useElectionEditor } from "@/hooks/use-election-editor";
-import { isYesNoQuestion } from "@/lib/election-form";
+import { createYesNoCandidates, isYesNoQuestion } from "@/lib/election-form";
 import { messages } from "@/lib/i18n";
 
 import { CandidateList } from "./candidate-list";
@@ -31,6 +31,15 @@ export function QuestionPage({ questionIndex }: Readonly<{ questionIndex: number
   if (!question) return <Redirect href={`/manage/elections/${electionId}/edit`} />;
 
   const isTransferable = question.method === "ranked" && question.seats > 1;
+  const isYesNo = isYesNoQuestion(question);
+  // Switching replaces the options, so it is offered only while none holds the officer's text.
+  const canSwitchKind = question.candidates.every(({ statement }) => isYesNo && !statement);
+
+  function setIsYesNo(nextIsYesNo: boolean): void {
+    form.setValue(`${path}.method`, "single");
+    form.setValue(`${path}.seats`, 1);
+    form.setValue(`${path}.candidates`, nextIsYesNo ? createYesNoCandidates() : []);
+  }
 
   return (
     <Page
@@ -42,10 +51,20 @@ export function QuestionPage({ questionIndex }: Readonly<{ questionIndex: number
         name={`${path}.prompt`}
         label={text.prompt}
         hint={text.promptHint}
-        multiline={isYesNoQuestion(question)}
+        multiline={isYesNo}
       />
+      {canSwitchKind && (
+        <RowGroup>
+          <SwitchRow
+            label={text.yesOrNo}
+            description={text.yesOrNoDescription}
+            value={isYesNo}
+            onValueChange={setIsYesNo}
+          />
+        </RowGroup>
+      )}
       <CandidateList question={question} questionIndex={questionIndex} />
-      {!isYesNoQuestion(question) && (
+      {!isYesNo && (
         <>
           <SectionHeader title={text.method} />
           <RadioField name={`${path}.method`} label={text.method} options={METHOD_OPTIONS} />

@@ -41,8 +41,10 @@ function describeLocation({ questionIndex, field }: Problem, election: Election)
   return field === "passThreshold" ? editor.passing : editor.questions;
 }
 
-function openProblem({ questionIndex }: Problem, electionId: string): void {
-  if (typeof questionIndex !== "number") return router.push(`/manage/elections/${electionId}/edit`);
+function openProblem({ questionIndex, field }: Problem, electionId: string): void {
+  if (typeof questionIndex !== "number") {
+    return router.push(`/manage/elections/${electionId}/edit?field=${field}`);
+  }
   // The anchor puts the editor's first page, which has Save, under the question's page.
   router.push(`/manage/elections/${electionId}/edit/questions/${questionIndex}`, {
     withAnchor: true,

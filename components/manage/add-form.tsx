@@ -12,7 +12,7 @@ import { Input } from "@/components/ui/text-field";
 import { playHaptic } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
-interface AddFormProps extends Pick<TextInputProps, "placeholder" | "keyboardType"> {
+interface AddFormProps extends Pick<TextInputProps, "keyboardType"> {
   label: string;
   hint?: string;
   schema: z.ZodString;

@@ -52,12 +52,13 @@ function Shortcut({ label, icon, tint, href }: Readonly<ShortcutProps>): ReactEl
     <Pressable
       role="button"
       onPress={() => router.push(href)}
-      className="min-h-14 grow flex-row items-center gap-2.5 rounded-card bg-surface px-3 py-2 active:opacity-70"
+      className="min-h-14 max-w-full grow flex-row items-center gap-2.5 rounded-card bg-surface px-3 py-2 active:opacity-70"
     >
       <SolidIconTile icon={icon} tint={tint} />
-      <Text variant="callout" weight="semibold">
+      <Text variant="callout" weight="semibold" className="shrink grow">
         {label}
       </Text>
+      <Icon name="chevron-forward" size={16} />
     </Pressable>
   );
 }

@@ -53,7 +53,7 @@ export function PageTitle({ title, subtitle, action }: Readonly<TitleProps>): Re
   return (
     <View className="gap-1 px-2 pb-1">
       <View className="flex-row items-center gap-3">
-        <Text role="heading" variant="title" className="flex-1">
+        <Text role="heading" variant="title" className="min-w-0 flex-1">
           {title}
         </Text>
         {action ? <View>{action}</View> : null}

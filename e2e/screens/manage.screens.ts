@@ -13,7 +13,7 @@ import {
   HOUR_MS,
   type Schemas,
 } from "../support";
-import { getTextbox, pickFile, pressRow } from "../support/manage-steps";
+import { getTextbox, pickFile, pressManageTab, pressRow } from "../support/manage-steps";
 import { getButton } from "../support/steps";
 
 type ElectionOptions = Parameters<Campus["createElection"]>[0];
@@ -35,7 +35,12 @@ const INITIATIVE: ElectionOptions = {
   type: "initiative",
   passThreshold: { numerator: 2, denominator: 3 },
   minimumTurnoutPercent: 15,
-  questions: [buildQuestion("single", ["Yes", "No"], { prompt: "Raise the activity fee by $5?" })],
+  questions: [
+    buildQuestion("single", [], {
+      prompt: "Raise the activity fee by $5?",
+      candidates: [{ name: "Yes" }, { name: "No" }],
+    }),
+  ],
 };
 
 const BROKEN_DRAFT: ElectionOptions = {
@@ -93,15 +98,17 @@ defineScreen({
       const election = await campus.createElection({ title, type, status });
       if (status === "open") await campus.castBallot(account, election, [[]]);
     }
-    return { account, path: "/manage" };
+    return { account };
   },
+  navigate: pressManageTab,
   readyText: "Ready to certify",
   dataRoute: "/manage/elections",
 });
 
 defineScreen({
   name: "manage-empty",
-  arrange: async (campus) => ({ account: await campus.createOfficer(), path: "/manage" }),
+  arrange: async (campus) => ({ account: await campus.createOfficer() }),
+  navigate: pressManageTab,
   readyText: "Run your first election",
 });
 
@@ -110,7 +117,8 @@ defineScreen({
   arrange: arrangeElection("/edit"),
   navigate: async (page) => {
     await getTextbox(page, "Title").fill("Student Government 2028");
-    await page.goto("/manage");
+    await page.goto("/");
+    await pressManageTab(page);
   },
   readyText: "Continue editing",
 });
@@ -241,6 +249,17 @@ defineScreen({
 });
 
 defineScreen({
+  name: "editor-leave",
+  arrange: arrangeElection(),
+  navigate: async (page) => {
+    await pressRow(page, "Edit draft");
+    await getTextbox(page, "Title").fill("Student Government 2028");
+    await getButton(page, "Back").click();
+  },
+  readyText: "Leave without saving?",
+});
+
+defineScreen({
   name: "editor-conflict",
   arrange: arrangeElection("/edit"),
   navigate: async (page, { account, election }) => {
@@ -286,7 +305,7 @@ defineScreen({
       ]),
     ],
   }),
-  navigate: (page) => getButton(page, "Reorder or remove candidates").click(),
+  navigate: (page) => getButton(page, "Edit candidates").click(),
   readyText: "Candidate 2",
 });
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { createIdParams, getData } from "@/dev/support/api";
+import { type Account, createIdParams, getData } from "@/dev/support/api";
 
 import type { Campus } from "./campus";
 import type { Phone } from "./phone";
@@ -18,6 +18,16 @@ export function getTextbox(page: Page, name: string) {
 
 export function pressRow(page: Page, label: string) {
   return page.getByRole("button", { name: label }).first().click();
+}
+
+export function pressManageTab(page: Page) {
+  return page.getByRole("tab", { name: "Manage" }).click();
+}
+
+/** The tab exists only once the user's role has loaded, so the app cannot start at its path. */
+export async function openManageTab(phone: Phone, account: Account) {
+  await phone.open({ account });
+  await pressManageTab(phone.page);
 }
 
 /** Creates an officer and their election, and opens its page in Manage. The default is a draft. */

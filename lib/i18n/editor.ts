@@ -17,13 +17,12 @@ export const editor = {
   restored: "We kept your unsaved changes. Save the draft to share them with other officers.",
 
   title: "Title",
-  titlePlaceholder: "Student Government 2027",
   titleRequired: "Give the election a title.",
   type: "Type",
   description: "Description",
   descriptionHint: "A sentence or two on what students are deciding.",
   rules: "Rules",
-  rulesHint: "Markdown works here: # heading, **bold**, - list, [link](https://…).",
+  rulesHint: "Markdown works: # heading, **bold**, - list.",
   rulesModes: { write: "Write", preview: "Preview" },
   rulesModeLabel: "Write or preview the rules",
   noRules: "Nothing to preview yet.",
@@ -99,8 +98,8 @@ export const editor = {
   method: "Voting method",
   methodDescriptions: {
     single: "Voters pick one. The most votes win.",
-    multiple: "Voters pick several. The most votes fill the seats.",
-    ranked: "Voters rank. Votes move on as candidates drop out.",
+    multiple: "Voters pick several. The most votes win.",
+    ranked: "Voters rank. Votes move to next choices.",
   },
   seats: "Seats",
   seatsDescription: "How many candidates win",
@@ -114,6 +113,7 @@ export const editor = {
   options: "Options",
   candidateCount: (count: number): string => formatCount(count, "candidate"),
   yesOrNo: "Yes or No",
+  yesOrNoDescription: "Voters decide a proposal instead of choosing candidates.",
   addCandidate: "Add candidate",
   addAnother: "Add another",
   unnamedCandidate: "Unnamed candidate",
@@ -130,9 +130,9 @@ export const editor = {
   changePhoto: "Change photo",
   removePhoto: "Remove photo",
 
-  editList: "Reorder",
-  editListLabel: (list: string): string => `Reorder or remove ${list.toLowerCase()}`,
-  finishListLabel: (list: string): string => `Finish reordering ${list.toLowerCase()}`,
+  editList: "Edit",
+  editListLabel: (list: string): string => `Edit ${list.toLowerCase()}`,
+  finishListLabel: (list: string): string => `Done editing ${list.toLowerCase()}`,
   moveUp: (name: string): string => `Move ${name} up`,
   moveDown: (name: string): string => `Move ${name} down`,
   moved: (name: string, index: number): string => `${name} is now number ${index + 1}`,
@@ -140,6 +140,10 @@ export const editor = {
   removeTitle: "Remove from the ballot?",
   removeMessage: (name: string): string =>
     `“${name}” and everything entered for it will be removed.`,
+
+  leaveTitle: "Leave without saving?",
+  leaveMessage: "You can keep your changes on this phone and finish later from Manage.",
+  finishLater: "Finish later",
 
   conflicts: {
     stale: {

@@ -118,13 +118,13 @@ export const manage = {
     `${formatCount(count, "thing")} to fix before publishing`,
   showProblems: "See what to fix",
 
-  previewBanner: "This is a preview. Nothing you choose is cast.",
+  previewBanner: "This is a preview. Nothing is cast.",
   finishPreview: "Finish preview",
   nothingToPreviewTitle: "No ballot to preview yet",
   nothingToPreviewMessage: "Add a question to the draft and save it.",
 
   updateBody: "Update",
-  updatePlaceholder: "The candidate debate moves to the Main Hall.",
+  updatePlaceholder: "What should students know?",
   updateHint: "It appears on the election's page, and eligible students get an alert.",
   updateRequired: "Write the update first.",
   post: "Post",
@@ -183,7 +183,7 @@ export const manage = {
 
   activityEmptyTitle: "No activity yet",
   activityEmptyMessage: "Each change is recorded here, with who made it and when.",
-  automatic: "Hustings",
+  automatic: "Automatic",
   auditActions: {
     electionCreated: "Draft created",
     electionEdited: "Draft edited",

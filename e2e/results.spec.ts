@@ -135,3 +135,21 @@ for (const { outcome, yesCount, nonVoterCount } of [
     await expect(page.getByText(outcome, { exact: true })).toBeVisible();
   });
 }
+
+test("a student scrolls to the result of the 100th question", async ({ campus, phone, page }) => {
+  const questions = Array.from({ length: 100 }, (_, index) => ({
+    ...YES_NO_QUESTION,
+    prompt: `Adopt amendment ${index + 1}?`,
+  }));
+  const ballots = [questions.map((_, index) => [index < 99 ? "Yes" : "No"])];
+  await phone.open(await createCountedElection(campus, { type: "initiative", questions, ballots }));
+  await page.getByText("Adopt amendment 1?").hover();
+  const lastChart = page.getByRole("list", { name: "Adopt amendment 100?" });
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    await expect(lastChart).toBeVisible({ timeout: 1_000 });
+  }).toPass();
+
+  await expect(lastChart.getByRole("listitem").first()).toHaveAccessibleName(/^No, Most votes/);
+});

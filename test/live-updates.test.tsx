@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { AppState, type AppStateStatus } from "react-native";
 
+import { queryClient } from "@/api/query-client";
 import { endSession } from "@/store/session";
 import { FakeWebSocket, getRequests, mockApi, renderApp, respondWithError } from "@/test";
 
+import { setAppState } from "./app-state";
 import { buildElection } from "./election-builders";
 import { buildCount, buildResults } from "./results-builders";
 
@@ -21,15 +22,9 @@ async function openScreen(path = "/results") {
   await screen.findByText(/^25\.0%/);
   const socket = FakeWebSocket.getLatest();
   act(() => socket.accept());
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   return socket;
 }
-
-function changeAppState(status: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([type, listener]) => type === "change" && listener(status)));
-}
-
-beforeEach(() => void jest.mocked(AppState.addEventListener).mockClear());
 
 it("moves the turnout on Results", async () => {
   const socket = await openScreen();
@@ -105,9 +100,9 @@ it("refetches after a reconnection", async () => {
 it("is disconnected while the app is in the background", async () => {
   const socket = await openScreen();
 
-  changeAppState("background");
+  await setAppState("background");
   expect(socket.isClosed).toBe(true);
-  changeAppState("active");
+  await setAppState("active");
 
   expect(FakeWebSocket.getLatest().isClosed).toBe(false);
 });

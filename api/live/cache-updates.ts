@@ -76,7 +76,7 @@ export function applyLiveEvent(event: LiveEvent): void {
       return storeUpdate(event.update);
     case "status":
       return invalidateElections();
-    case "reconnected":
+    case "stale":
       return void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     case "unauthorized":
       // The HTTP client ends the session if this request is refused too.

@@ -67,14 +67,23 @@ it("joins its rooms again after a reconnection", () => {
   });
 });
 
-it("emits reconnected for the second connection only", () => {
+it("emits stale after a reconnection", () => {
   const { events, socket } = connectClient();
   socket.accept();
 
   measureReconnectionDelay();
   FakeWebSocket.getLatest().accept();
 
-  expect(events.map(({ type }) => type)).toEqual(["ready", "reconnected", "ready"]);
+  expect(events.map(({ type }) => type)).toEqual(["ready", "stale", "ready"]);
+});
+
+it("emits stale when a room was joined before the first connection was ready", () => {
+  const { client, events, socket } = connectClient();
+
+  client.joinRoom("election:1");
+  socket.accept();
+
+  expect(events).toContainEqual({ type: "stale" });
 });
 
 it("doubles the backoff after each failure, up to 30 seconds", () => {

@@ -1,7 +1,7 @@
 import type { Schemas } from "../types";
 
-/** `reconnected` follows a `ready` before which events may have been missed. */
-export type LiveEvent = Schemas["ServerEvent"] | { type: "reconnected" } | { type: "unauthorized" };
+/** `stale` means that the socket became ready after events may have been missed. */
+export type LiveEvent = Schemas["ServerEvent"] | { type: "stale" } | { type: "unauthorized" };
 
 type LiveEventListener = (event: LiveEvent) => void;
 
@@ -90,7 +90,8 @@ export class LiveClient {
     this.isReady = true;
     this.failureCount = 0;
     for (const room of this.joinCounts.keys()) this.sendMessage({ type: "join", room });
-    if (isReconnection) this.emitEvent({ type: "reconnected" });
+    // A screen in a room may have loaded its data while the first connection was still opening.
+    if (isReconnection || this.joinCounts.size > 0) this.emitEvent({ type: "stale" });
   }
 
   /** The delay is random, so that a restarted server is not hit by every client at once. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import { View } from "react-native-css/components";
 
 import type { Schemas } from "@/api/types";
@@ -29,7 +28,6 @@ function Statistic({ label, count }: Readonly<{ label: string; count: number }>)
 export function ParticipationCard({
   history,
 }: Readonly<{ history: Schemas["History"] }>): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const { participationRate, votedCount, missedCount } = history;
   const rate = `${Math.round(participationRate)}%`;
 
@@ -45,13 +43,13 @@ export function ParticipationCard({
           percent={participationRate}
           color="onColor"
           trackColor="onColorFill"
-          size={RING_SIZE * Math.max(fontScale, 1)}
+          minSize={RING_SIZE}
         >
           <Text variant="heading" color="onColor" isTabular>
             {rate}
           </Text>
         </ProgressRing>
-        <View className="shrink grow basis-32 gap-2">
+        <View className="max-w-full shrink grow basis-32 gap-2">
           <Text weight="semibold" color="onColor">
             {text.participationRate}
           </Text>

@@ -14,6 +14,7 @@ const text = messages.results;
 const STANDING_BADGES: Record<Standing, Omit<BadgeProps, "label">> = {
   winner: { tone: "success", icon: "trophy" },
   elected: { tone: "success", icon: "checkmark-circle" },
+  mostVotes: { tone: "info" },
   leading: { tone: "info", icon: "trending-up" },
   tied: { tone: "warning" },
   vacant: { tone: "accent" },

@@ -99,7 +99,7 @@ export function ElectionExports({ election }: Readonly<{ election: Election }>):
   const digestCommand = buildDigestCommand(election.questions.length);
 
   return (
-    <Page title={text.exportLabel} isScrollable={false}>
+    <Page title={text.exportTitle} isScrollable={false}>
       <List
         data={results ? listCounts(election, results) : []}
         keyExtractor={({ question }) => question.id}

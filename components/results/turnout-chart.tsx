@@ -15,8 +15,7 @@ const DOT_RADIUS = 4;
 
 function getAxisPattern(durationMs: number): string {
   if (durationMs < DAY_MS) return "h:mm A";
-  if (durationMs < 2 * DAY_MS) return "ddd h A";
-  return durationMs < 7 * DAY_MS ? "ddd" : "MMM D";
+  return durationMs < 7 * DAY_MS ? "ddd h A" : "MMM D";
 }
 
 interface TurnoutChartProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import { View } from "react-native-css/components";
 
 import type { Schemas } from "@/api/types";
@@ -8,18 +7,15 @@ import { Text } from "@/components/ui/text";
 import { formatPercent } from "@/lib/format";
 import { messages } from "@/lib/i18n";
 
-const RING_SIZE = 88;
-
 export function TurnoutSummary({
   turnout,
 }: Readonly<{ turnout: Schemas["Turnout"] }>): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const { percent, ballotCount, eligibleCount, lateRegistrationCount } = turnout;
   const text = messages.turnout;
 
   return (
     <View accessible className="flex-row flex-wrap items-center gap-4 p-4">
-      <ProgressRing percent={percent} size={RING_SIZE * Math.max(fontScale, 1)}>
+      <ProgressRing percent={percent}>
         <Text weight="bold" isTabular>
           {formatPercent(percent)}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native-css/components";
 
 import type { ColorName } from "@/constants/colors";
+import { joinClassNames } from "@/lib/class-names";
 
 import { Icon, type IconName } from "./icon";
 
@@ -28,9 +29,12 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className="h-11 w-11 items-center justify-center rounded-full active:opacity-50"
+      className={joinClassNames(
+        "h-11 w-11 items-center justify-center rounded-full active:opacity-50",
+        isDisabled && "opacity-25",
+      )}
     >
-      <Icon name={icon} size={size} color={isDisabled ? "separator" : color} />
+      <Icon name={icon} size={size} color={color} />
     </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { View } from "react-native-css/components";
 import Animated, {
@@ -15,6 +15,9 @@ import { ANIMATION_DURATION_MS } from "@/constants/layout";
 import { useColors } from "@/hooks/use-colors";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** The share of a ring's diameter that its label may take. */
+const RING_LABEL_WIDTH_RATIO = 0.72;
 
 /** Follows `value`. Reanimated skips the animation when the system asks for reduced motion. */
 export function useAnimatedNumber(value: number): SharedValue<number> {
@@ -47,7 +50,8 @@ export function ProgressBar({ percent, color = "chart" }: Readonly<ProgressProps
 }
 
 interface ProgressRingProps extends ProgressProps {
-  size?: number;
+  /** The ring grows past this to fit large text. */
+  minSize?: number;
   trackColor?: ColorName;
   /** The number as text, drawn in the center. */
   children: ReactNode;
@@ -57,10 +61,12 @@ export function ProgressRing({
   percent,
   color = "chart",
   trackColor = "track",
-  size = 92,
+  minSize = 88,
   children,
 }: Readonly<ProgressRingProps>): ReactElement {
   const colors = useColors();
+  const [labelWidth, setLabelWidth] = useState(0);
+  const size = Math.max(minSize, Math.ceil(labelWidth / RING_LABEL_WIDTH_RATIO));
   const strokeWidth = size / 10;
   const circle = {
     cx: size / 2,
@@ -91,7 +97,7 @@ export function ProgressRing({
           )}
         </Svg>
       </View>
-      {children}
+      <View onLayout={(event) => setLabelWidth(event.nativeEvent.layout.width)}>{children}</View>
     </View>
   );
 }

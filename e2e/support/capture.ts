@@ -3,6 +3,7 @@ import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+import { type ColorScheme, PALETTES } from "@/constants/colors";
 import { REPOSITORY_ROOT } from "@/dev/support/settings";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots");
@@ -19,6 +20,21 @@ async function waitForLayout(page: Page) {
       await new Promise(requestAnimationFrame);
     }
   });
+}
+
+/** Chromium fires no change event if a render reads the media query first, so this retries. */
+async function setColorScheme(page: Page, colorScheme: ColorScheme) {
+  const channels = PALETTES[colorScheme].background.match(/\w\w/g)!.map((hex) => parseInt(hex, 16));
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === "dark" ? "light" : "dark" });
+    await waitForLayout(page);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator("body")).toHaveCSS(
+      "background-color",
+      `rgb(${channels.join(", ")})`,
+      { timeout: 2_000 },
+    );
+  }).toPass({ timeout: 20_000 });
 }
 
 /** Grows the viewport until the tallest scroll view shows all of its content. */
@@ -93,7 +109,7 @@ async function checkAccessibility(page: Page, label: string) {
 /** Captures and checks the page as it is now. The page is left with doubled text. */
 export async function captureVariants(page: Page, name: string) {
   for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await page.setViewportSize(NARROW_VIEWPORT);
     await captureVariant(page, `${name}.320-${colorScheme}`);
     await page.setViewportSize(STANDARD_VIEWPORT);

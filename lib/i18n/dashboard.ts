@@ -9,7 +9,7 @@ export const dashboard = {
     `Participation rate ${rate}: ${formatNumber(votedCount)} voted, ${formatNumber(missedCount)} missed`,
   history: "History",
   emptyTitle: "Your voting history will appear here.",
-  emptyMessage: "Each ballot you cast adds its date and receipt code.",
+  emptyMessage: "Every ballot you cast is listed with its date and receipt code.",
   seeElections: "See elections",
   historyItem: (title: string, date: string, receiptCode: string): string =>
     `${title}, voted ${date}, receipt code ${receiptCode}`,

@@ -122,6 +122,7 @@ export const results = {
   standings: {
     winner: "Winner",
     elected: "Elected",
+    mostVotes: "Most votes",
     leading: "Leading",
     tied: "Tied",
     vacant: "Seat vacant",
@@ -150,6 +151,7 @@ export const results = {
 
   exportLabel: "Export and recount",
   exportDescription: "Check the count yourself",
+  exportTitle: "Export",
   exportSubtitle:
     "Anyone can repeat the count. The ballot files name no voter, and OpenSTV and OpaVote read them too.",
   exportResults: "Export results",

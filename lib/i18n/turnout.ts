@@ -24,7 +24,7 @@ export const turnout = {
   withoutGroup: "Not given",
   groupCount: (ballotCount: number, voterCount: number): string =>
     `${formatNumber(ballotCount)} of ${formatNumber(voterCount)}`,
-  privacyNote: "This shows who took part, never how they voted. Groups under 10 are combined.",
+  privacyNote: "This shows how many took part, never how they voted. Groups under 10 are combined.",
   notOpenTitle: "Voting hasn't opened",
   notOpenMessage: "Turnout appears here once it does.",
   hiddenTitle: "Available when voting closes",

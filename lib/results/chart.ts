@@ -3,7 +3,7 @@ import type { Candidate, Schemas } from "@/api/types";
 import { getRound, getVotes, isInstantRunoff, type Count, type Round } from "./count";
 
 export type Standing =
-  "winner" | "elected" | "leading" | "tied" | "vacant" | "eliminated" | "lowest";
+  "winner" | "elected" | "mostVotes" | "leading" | "tied" | "vacant" | "eliminated" | "lowest";
 
 export interface ChartRow {
   candidate: Candidate;
@@ -36,6 +36,7 @@ function getWinnerStanding(
   // A Yes with the most votes can still fail, so the outcome replaces the winner.
   if (result.outcome) return null;
   if (candidate.kind === "reopenNominations") return "vacant";
+  if (candidate.kind !== "person") return "mostVotes";
   return question.seats === 1 ? "winner" : "elected";
 }
 

@@ -8,6 +8,7 @@ import {
 } from "@tanstack/react-query";
 
 import { api, readData } from "./client";
+import type { operations } from "./schema";
 import type { Election, Schemas } from "./types";
 
 type ListQuery = NonNullable<operations["list_elections"]["parameters"]["query"]>;

@@ -21,6 +21,8 @@ it.each([
   ["summer", "2027-07-12T14:00:00Z", "2027-07-12 09:00"],
   ["the minute before daylight saving starts", "2027-03-14T07:59:00Z", "2027-03-14 01:59"],
   ["the minute that daylight saving starts", "2027-03-14T08:00:00Z", "2027-03-14 03:00"],
+  ["the hour after noon", "2027-01-11T18:30:00Z", "2027-01-11 12:30"],
+  ["the evening", "2027-01-12T02:00:00Z", "2027-01-11 20:00"],
   ["the hour after midnight", "2027-01-11T06:30:00Z", "2027-01-11 00:30"],
 ])("reads the campus wall clock in %s", (_, instant, expected) => {
   expect(formatWallClock(instant, CHICAGO)).toBe(expected);

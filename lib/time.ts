@@ -25,7 +25,6 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
       day: "2-digit",
       hour: "2-digit",
       minute: "2-digit",
-      hour12: false,
     });
   wallClockFormats.set(timeZone, format);
   return format;
@@ -40,8 +39,10 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
 export function getWallClock(instant: Instant, timeZone: string): Dayjs {
   const text = getWallClockFormat(timeZone).format(new Date(instant));
   const [month = 1, day, year = 0, hour = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
-  // With hour12 off, some engines write midnight as hour 24.
-  return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute));
+  // The 24-hour setting of iOS can override the requested hour cycle, so both forms must parse.
+  const meridiem = /AM|PM/.exec(text)?.[0];
+  const hourOfDay = meridiem ? (hour % 12) + (meridiem === "PM" ? 12 : 0) : hour % 24;
+  return dayjs.utc(Date.UTC(year, month - 1, day, hourOfDay, minute));
 }
 
 /** The inverse of `getWallClock`. */

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 
-import { mockApi, renderApp } from "@/test";
+import { queryClient } from "@/api/query-client";
+import { mockApi, renderApp, respondWithError } from "@/test";
 import { buildElection } from "@/test/election-builders";
 
 async function openElection(overrides = {}) {
@@ -38,6 +39,15 @@ it.each([
   await openElection(overrides);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it("stops showing a cached election that has gone back to draft", async () => {
+  await openElection();
+  mockApi({ "GET /elections/{id}": respondWithError(404, { code: "not_found", message: "No." }) });
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText("We couldn't find that")).toBeOnTheScreen();
 });
 
 it("shares the election's public link", async () => {

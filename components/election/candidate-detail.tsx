@@ -3,7 +3,7 @@ import { View } from "react-native-css/components";
 
 import type { Election } from "@/api/types";
 import { Card } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
+import { NotFoundPage } from "@/components/ui/not-found-page";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Page } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -28,17 +28,7 @@ export function CandidateDetail({
   );
   const candidate = question?.candidates.find(({ id }) => id === candidateId);
 
-  if (!question || !candidate) {
-    return (
-      <Page>
-        <EmptyState
-          icon="person-outline"
-          title={messages.common.notFoundTitle}
-          message={messages.common.notFoundMessage}
-        />
-      </Page>
-    );
-  }
+  if (!question || !candidate) return <NotFoundPage />;
 
   const isPerson = candidate.kind === "person";
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
 import { useElection } from "@/api/elections";
+import { hasErrorCode } from "@/api/errors";
 import type { Election } from "@/api/types";
+import { NotFoundPage } from "@/components/ui/not-found-page";
 import { QueryState } from "@/components/ui/query-state";
 import { Page } from "@/components/ui/screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
@@ -14,6 +16,8 @@ interface ElectionLoaderProps {
 /** Shows a loading or error page until the election is available, and then the page that `children` returns. */
 export function ElectionLoader({ id, children }: Readonly<ElectionLoaderProps>): ReactElement {
   const query = useElection(id);
+  // An election that went back to draft is still in the cache.
+  if (hasErrorCode(query.error, "not_found")) return <NotFoundPage />;
   if (query.data) return children(query.data);
 
   return (

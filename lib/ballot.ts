@@ -49,6 +49,11 @@ export function getChosenCandidates(question: Question, choices: readonly string
   );
 }
 
+/** Whether the candidates fill several screens, so that the page needs search and a summary. */
+export function hasManyCandidates(question: Question): boolean {
+  return question.candidates.length > 15;
+}
+
 function removeAccentsAndCase(text: string): string {
   return text
     .normalize("NFD")

@@ -142,6 +142,14 @@ describe("ranked choice", () => {
     });
   });
 
+  it("confirms the latest rank in the footer of a long list", async () => {
+    await openBallot([buildQuestion("ranked", createNames(20))]);
+
+    await pressControl("Rank Candidate 20");
+
+    expect(screen.getByText("First choice: Candidate 20")).toBeOnTheScreen();
+  });
+
   it("finds one of 81 candidates by name, ignoring accents", async () => {
     await openBallot([buildQuestion("ranked", [...createNames(80), "Zoë Müller"])]);
 

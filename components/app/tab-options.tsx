@@ -31,7 +31,7 @@ export function createTabOptions(
         weight={focused ? "semibold" : "regular"}
         color={focused ? "foreground" : "secondary"}
         allowFontScaling={false}
-        style={{ fontSize: 11, lineHeight: 14, letterSpacing: -0.2, marginHorizontal: -5 }}
+        style={{ fontSize: 10.5, lineHeight: 14, letterSpacing: -0.2, marginHorizontal: -5 }}
       >
         {title}
       </Text>

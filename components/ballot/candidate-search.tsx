@@ -6,19 +6,16 @@ import { Input } from "@/components/ui/text-field";
 import { filterCandidates } from "@/lib/ballot";
 import { messages } from "@/lib/i18n";
 
-const MAX_CANDIDATE_COUNT_WITHOUT_SEARCH = 15;
-
 interface CandidateSearchProps {
   candidates: Candidate[];
-  /** The question's total, which stays the same while candidates move into a ranking. */
-  totalCount: number;
+  isSearchable: boolean;
   renderCandidate: (candidate: Candidate) => ReactElement;
 }
 
 /** Lists candidates, under a search box when a question has many. */
 export function CandidateSearch({
   candidates,
-  totalCount,
+  isSearchable,
   renderCandidate,
 }: Readonly<CandidateSearchProps>): ReactElement {
   const [searchText, setSearchText] = useState("");
@@ -26,7 +23,7 @@ export function CandidateSearch({
 
   return (
     <>
-      {totalCount > MAX_CANDIDATE_COUNT_WITHOUT_SEARCH && (
+      {isSearchable && (
         <Input
           label={messages.ballot.searchCandidates}
           placeholder={messages.ballot.searchCandidates}

@@ -5,7 +5,7 @@ import type { Candidate, Question } from "@/api/types";
 import { CandidateAvatar } from "@/components/election/candidate-avatar";
 import { OptionRow } from "@/components/ui/option-row";
 import { useStableCallback } from "@/hooks/use-stable-callback";
-import { toggleChoice } from "@/lib/ballot";
+import { hasManyCandidates, toggleChoice } from "@/lib/ballot";
 import { getCandidateSummary, hasCandidateDetail } from "@/lib/election";
 import { announceMessage } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
@@ -68,7 +68,7 @@ export function ChoiceList({
     <View role={isSingle ? "radiogroup" : "group"} aria-label={question.prompt} className="gap-2">
       <CandidateSearch
         candidates={question.candidates}
-        totalCount={question.candidates.length}
+        isSearchable={hasManyCandidates(question)}
         renderCandidate={(candidate) => (
           <ChoiceRow
             key={candidate.id}

@@ -9,12 +9,19 @@ import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
 import { OptionRow } from "@/components/ui/option-row";
 import { Page, PageTitle } from "@/components/ui/screen";
-import { ABSTENTION, createAnswer, isAnswered, type DraftAnswer } from "@/lib/ballot";
+import {
+  ABSTENTION,
+  createAnswer,
+  hasManyCandidates,
+  isAnswered,
+  type DraftAnswer,
+} from "@/lib/ballot";
 import { announceMessage, playHaptic } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 import { BallotProgress } from "./ballot-progress";
 import { ChoiceList } from "./choice-list";
+import { ChoiceSummary } from "./choice-summary";
 import { RankingList } from "./ranking-list";
 
 function getHint({ method, maxSelections, seats }: Question, choiceCount: number): string {
@@ -77,6 +84,21 @@ export function QuestionPage({
     else playHaptic("warning");
   }
 
+  // At the end of a long list, voters would not find Abstain.
+  const isLong = hasManyCandidates(question);
+  const abstainOption = (
+    <View className="pt-1">
+      <OptionRow
+        kind="radio"
+        label={messages.ballot.abstain}
+        description={messages.ballot.abstainDescription}
+        isChecked={answer.abstain}
+        isOutlined
+        onPress={toggleAbstention}
+      />
+    </View>
+  );
+
   return (
     <Page
       title={title}
@@ -86,6 +108,7 @@ export function QuestionPage({
       subheader={<BallotProgress questionIndex={questionIndex} questionCount={questionCount} />}
       footer={
         <>
+          {isLong && <ChoiceSummary question={question} choices={answer.choices} />}
           {hasTriedNext && !isAnswered(answer) && (
             <FieldError message={messages.ballot.answerRequired} />
           )}
@@ -115,21 +138,13 @@ export function QuestionPage({
           )
         }
       />
+      {isLong && abstainOption}
       {question.method === "ranked" ? (
         <RankingList {...listProps} scrollRef={scrollRef} />
       ) : (
         <ChoiceList {...listProps} />
       )}
-      <View className="pt-1">
-        <OptionRow
-          kind="radio"
-          label={messages.ballot.abstain}
-          description={messages.ballot.abstainDescription}
-          isChecked={answer.abstain}
-          isOutlined
-          onPress={toggleAbstention}
-        />
-      </View>
+      {!isLong && abstainOption}
     </Page>
   );
 }

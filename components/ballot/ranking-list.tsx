@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useStableCallback } from "@/hooks/use-stable-callback";
-import { getChosenCandidates, moveChoice } from "@/lib/ballot";
+import { getChosenCandidates, hasManyCandidates, moveChoice } from "@/lib/ballot";
 import { announceMessage, playHaptic } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
@@ -121,7 +121,7 @@ export function RankingList({
           <SectionHeader title={messages.ballot.notRanked} />
           <CandidateSearch
             candidates={unranked}
-            totalCount={question.candidates.length}
+            isSearchable={hasManyCandidates(question)}
             renderCandidate={(candidate) => (
               <UnrankedRow
                 key={candidate.id}

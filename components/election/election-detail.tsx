@@ -14,6 +14,7 @@ import { showErrorToast } from "@/components/ui/toast";
 import { messages } from "@/lib/i18n";
 
 import { StatusBadge, VoterBadges } from "./election-badges";
+import { ElectionDescription } from "./election-description";
 import { ElectionFacts } from "./election-facts";
 import { ElectionUpdates } from "./election-updates";
 import { QuestionSection } from "./question-section";
@@ -54,7 +55,8 @@ export function ElectionDetail({ election }: Readonly<{ election: Election }>): 
         <StatusBadge status={election.status} />
         <VoterBadges election={election} />
       </View>
-      <PageTitle title={election.title} subtitle={election.description} />
+      <PageTitle title={election.title} />
+      {election.description ? <ElectionDescription description={election.description} /> : null}
       <ElectionFacts election={election} />
       {election.votingState === "notOpenYet" && <AlertOffer />}
       {election.updates.length > 0 && <ElectionUpdates updates={election.updates} />}

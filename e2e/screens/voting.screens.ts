@@ -220,7 +220,10 @@ defineScreen({
 defineScreen({
   name: "ballot-long",
   arrange: arrangeElection(LONG_ELECTION, "/ballot"),
-  navigate: (page) => getButton(page, `Rank ${LONG_NAME}`).click(),
+  async navigate(page) {
+    await getButton(page, `Rank ${LONG_NAME}`).click();
+    await page.getByText("20 seats to fill.").scrollIntoViewIfNeeded();
+  },
   readyText: "First choice",
 });
 

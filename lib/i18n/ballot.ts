@@ -31,6 +31,9 @@ export const ballot = {
     count === 0
       ? "That's the maximum. Untick one to pick another."
       : `You can choose ${count} more.`,
+  singleSummary: (name: string): string => `Your choice: ${name}`,
+  multipleSummary: (count: number, maximum: number): string => `${count} of ${maximum} chosen`,
+  rankedSummary: (name: string, rank: number): string => `${formatRank(rank)}: ${name}`,
   abstain: "Abstain",
   abstainDescription: "Skip this question",
   answerRequired: "Make a choice, or choose Abstain.",

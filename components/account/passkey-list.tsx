@@ -19,7 +19,7 @@ export function PasskeyList({ passkeys }: Readonly<{ passkeys: Passkey[] }>): Re
 
   function describePasskey({ createdAt, lastUsedAt }: Passkey): string {
     const usage = lastUsedAt ? text.lastUsedOn(formatDate(lastUsedAt)) : text.neverUsed;
-    return `${text.addedOn(formatDate(createdAt))} · ${usage}`;
+    return `${text.addedOn(formatDate(createdAt))}\n${usage}`;
   }
 
   function askToRemove(passkey: Passkey): void {

@@ -32,7 +32,7 @@ export function ProfileSummary({ user }: Readonly<{ user: User | undefined }>): 
         )}
       </View>
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="title" color="onColor">
+        <Text role="heading" variant="heading" color="onColor">
           {user?.displayName ?? messages.common.tabs.profile}
         </Text>
         {user &&

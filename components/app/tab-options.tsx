@@ -6,7 +6,7 @@ import type { Tint } from "@/constants/colors";
 import { useColors } from "@/hooks/use-colors";
 import { messages } from "@/lib/i18n";
 
-const MAX_BADGE_COUNT = 99;
+const MAX_BADGE_COUNT = 9;
 
 type TabIconName = "file-tray" | "stats-chart" | "notifications" | "construct" | "person";
 
@@ -44,7 +44,13 @@ export function useBadgeOptions(title: string, unreadCount: number): BottomTabNa
   if (unreadCount === 0) return {};
   return {
     tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
-    tabBarBadgeStyle: { backgroundColor: colors.dangerButton, color: colors.onColor },
+    tabBarBadgeStyle: {
+      backgroundColor: colors.dangerButton,
+      color: colors.onColor,
+      fontSize: 11,
+      fontWeight: "600",
+      end: -7,
+    },
     tabBarAccessibilityLabel: `${title}, ${messages.notifications.unreadCount(unreadCount)}`,
   };
 }

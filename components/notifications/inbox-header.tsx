@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native-css/components";
 
 import { useMarkAllAsRead, useNotifications } from "@/api/notifications";
+import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { TabTitle } from "@/components/ui/screen";
@@ -26,21 +26,23 @@ export function InboxHeader(): ReactElement {
         title={messages.common.tabs.notifications}
         subtitle={unreadCount > 0 ? text.unreadCount(unreadCount) : subtitleWithoutUnread}
         action={
-          <View className="flex-row">
-            {unreadCount > 0 && (
-              <IconButton
-                icon="checkmark-done"
-                label={text.markAllRead}
-                isDisabled={markAllAsRead.isPending}
-                onPress={() => markAllAsRead.mutate(undefined, { onError: showErrorToast })}
-              />
-            )}
-            <IconButton
-              icon="options-outline"
-              label={text.settingsTitle}
-              onPress={() => router.push("/account/notifications")}
+          <IconButton
+            icon="options-outline"
+            label={text.settingsTitle}
+            onPress={() => router.push("/account/notifications")}
+          />
+        }
+        subtitleAction={
+          unreadCount > 0 && (
+            <Button
+              variant="plain"
+              size="small"
+              label={text.markAllRead}
+              isLoading={markAllAsRead.isPending}
+              onPress={() => markAllAsRead.mutate(undefined, { onError: showErrorToast })}
+              className="-mx-2 -my-2.5"
             />
-          </View>
+          )
         }
       />
       <OfflineBanner updatedAt={query.dataUpdatedAt} />

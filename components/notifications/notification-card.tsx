@@ -39,7 +39,7 @@ export function NotificationCard({
       <IconTile icon={icon} tone={tone} size={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-3">
-          <Text weight="semibold" numberOfLines={3} className="flex-1">
+          <Text weight="semibold" className="flex-1">
             {title}
           </Text>
           <View className="flex-row items-center gap-1.5 pt-0.5">
@@ -49,7 +49,7 @@ export function NotificationCard({
             </Text>
           </View>
         </View>
-        <Text variant="callout" color="secondary" numberOfLines={4}>
+        <Text variant="callout" color="secondary">
           {body}
         </Text>
       </View>

@@ -28,14 +28,26 @@ interface TitleProps {
   action?: ReactNode;
 }
 
+interface TabTitleProps extends TitleProps {
+  /** A control at the end of the subtitle's line. */
+  subtitleAction?: ReactNode;
+}
+
 /** The large title at the top of a tab. */
-export function TabTitle({ title, subtitle, action }: Readonly<TitleProps>): ReactElement {
+export function TabTitle({
+  title,
+  subtitle,
+  action,
+  subtitleAction,
+}: Readonly<TabTitleProps>): ReactElement {
   return (
     <View className="gap-0.5 pt-6 pb-1 pl-2">
       <View className="min-h-11 flex-row items-center gap-2">
         <Text
           role="heading"
           variant="largeTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           className="flex-1"
         >
@@ -43,7 +55,14 @@ export function TabTitle({ title, subtitle, action }: Readonly<TitleProps>): Rea
         </Text>
         {action}
       </View>
-      {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        {subtitle ? (
+          <Text color="secondary" className="shrink">
+            {subtitle}
+          </Text>
+        ) : null}
+        {subtitleAction}
+      </View>
     </View>
   );
 }

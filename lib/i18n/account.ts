@@ -27,7 +27,7 @@ export const account = {
     intro: "Sign in with your face, fingerprint or screen lock. No code to wait for.",
     listTitle: "Your passkeys",
     emptyTitle: "No passkeys yet",
-    emptyMessage: "Add one, and your next sign-in takes a single tap.",
+    emptyMessage: "Add one to skip the e-mailed code next time.",
     unsupported: "This phone can't create passkeys. You can still sign in with an e-mailed code.",
     add: "Add a passkey",
     added: "Passkey added",

@@ -22,7 +22,7 @@ export const notifications = {
   kindsTitle: "Alert me about",
   kindsFootnote: "An alert that you turn off is not sent to your phone or your Notifications tab.",
   kindDescriptions: {
-    newElection: "When an election you can vote in opens",
+    newElection: "When voting opens for you",
     deadline: "24 hours and 1 hour before the close, if you haven't voted",
     update: "When an officer posts news",
     results: "When the results are in",

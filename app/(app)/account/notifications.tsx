@@ -25,7 +25,7 @@ export default function NotificationSettingsScreen(): ReactElement {
   }
 
   return (
-    <Page title={text.settingsTitle}>
+    <Page title={messages.common.tabs.notifications}>
       <OfflineBanner />
       <PermissionBanner />
       <RowGroup title={text.kindsTitle} footnote={text.kindsFootnote}>

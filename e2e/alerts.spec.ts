@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { type Campus, createIdParams, expect, getData, type Phone, test } from "./support";
+import { type Campus, expect, getData, type Phone, test } from "./support";
 import {
   getDisplayedTitles,
   getScheduledTitles,
   moveToLastHour,
   openWithAlerts,
+  postUpdate,
 } from "./support/alerts";
 import { fillSingleChoiceBallot, getButton, signInByCode, turnOnLock } from "./support/steps";
 
@@ -16,13 +17,6 @@ async function createVoterAndElection(campus: Campus) {
   const election = await campus.createElection();
   const tap = { notificationId: `${election.id}:open`, electionId: election.id };
   return { account, election, tap };
-}
-
-function postUpdate(campus: Campus, election: { id: string }) {
-  const body = { body: "The debate moves to the Main Hall." };
-  return getData(
-    campus.admin.api.POST("/elections/{id}/updates", { ...createIdParams(election.id), body }),
-  );
 }
 
 async function expectElectionDetail(page: Page, election: { id: string }) {

@@ -40,7 +40,7 @@ export function InboxHeader(): ReactElement {
               label={text.markAllRead}
               isLoading={markAllAsRead.isPending}
               onPress={() => markAllAsRead.mutate(undefined, { onError: showErrorToast })}
-              className="-mx-2 -my-2.5"
+              className="-mx-2 -my-0.5"
             />
           )
         }

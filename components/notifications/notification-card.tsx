@@ -49,7 +49,7 @@ export function NotificationCard({
             </Text>
           </View>
         </View>
-        <Text variant="callout" color="secondary">
+        <Text variant="callout" color="secondary" numberOfLines={6}>
           {body}
         </Text>
       </View>

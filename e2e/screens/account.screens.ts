@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { type Campus, createIdParams, defineScreen, expect, getData } from "../support";
-import { moveToLastHour } from "../support/alerts";
+import { type Campus, defineScreen, expect, getData } from "../support";
+import { moveToLastHour, postUpdate } from "../support/alerts";
 import { getButton, turnOnLock } from "../support/steps";
 
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz";
@@ -14,11 +14,6 @@ function openAsStudent(path: string) {
 
 function pressRow(name: string) {
   return (page: Page) => page.getByRole("button", { name }).click();
-}
-
-function postUpdate(campus: Campus, election: { id: string }, body: string) {
-  const params = createIdParams(election.id);
-  return getData(campus.admin.api.POST("/elections/{id}/updates", { ...params, body: { body } }));
 }
 
 async function arrangePasskeys(campus: Campus) {
@@ -112,7 +107,7 @@ defineScreen({
     await campus.runSql("UPDATE alerts SET created_at = created_at - interval '3 days'");
     await getData(account.api.POST("/notifications/read-all"));
     const election = await campus.createElection();
-    await postUpdate(campus, election, "The candidate debate moves to the Main Hall.");
+    await postUpdate(campus, election);
     await moveToLastHour(campus, election);
     return { account, path: "/notifications", standIns: { notificationPermission: "denied" } };
   },

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Switch } from "react-native";
 
 import { getSessionToken } from "@/store/session";
 import { updateSettings, useSettingsStore } from "@/store/settings";
@@ -8,8 +9,9 @@ async function pressButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
 }
 
+// The host views of iOS and Android name their props differently, so this finds the component.
 function getLockSwitch() {
-  return screen.getByLabelText("Biometric lock");
+  return screen.UNSAFE_getByType(Switch);
 }
 
 async function toggleLock(value: boolean) {

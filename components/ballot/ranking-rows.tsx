@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import type { AccessibilityActionEvent } from "react-native";
+import { useWindowDimensions, type AccessibilityActionEvent } from "react-native";
 import { Pressable, View } from "react-native-css/components";
 import Sortable from "react-native-sortables";
 
@@ -15,6 +15,9 @@ import { RankNumber } from "./rank-number";
 import { StatementButton } from "./statement-sheet";
 
 const CONTROL_CLASS_NAME = "flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:opacity-60";
+
+/** Below this width, measured in points at the default text size, the name needs the avatar's room. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 interface RankedRowProps {
   candidate: Candidate;
@@ -33,6 +36,7 @@ export const RankedRow = memo(function RankedRow({
   onRemove,
   onOpen,
 }: Readonly<RankedRowProps>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const actions = [
     ...(index > 0 ? [{ name: "moveUp", label: messages.ballot.moveUp }] : []),
     ...(isLast ? [] : [{ name: "moveDown", label: messages.ballot.moveDown }]),
@@ -56,7 +60,9 @@ export const RankedRow = memo(function RankedRow({
         className={CONTROL_CLASS_NAME}
       >
         <RankNumber rank={index + 1} />
-        <CandidateAvatar candidate={candidate} size={40} />
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+          <CandidateAvatar candidate={candidate} size={40} />
+        )}
         <View className="flex-1">
           <Text weight="semibold">{candidate.name}</Text>
           <Text variant="caption" color="secondary">

@@ -49,8 +49,8 @@ export function ParticipationCard({
             {rate}
           </Text>
         </ProgressRing>
-        <View className="max-w-full shrink grow basis-32 gap-2">
-          <Text weight="semibold" color="onColor">
+        <View className="max-w-full grow gap-2">
+          <Text variant="callout" weight="semibold" color="onColor">
             {text.participationRate}
           </Text>
           <View className="flex-row flex-wrap gap-3">

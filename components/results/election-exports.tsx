@@ -38,7 +38,7 @@ function ExportCard({
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center gap-3">
-        <View className="shrink grow basis-36">
+        <View className="shrink grow basis-32">
           <Text role="heading" weight="semibold">
             {title}
           </Text>

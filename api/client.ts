@@ -13,11 +13,9 @@ export const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? "").replace(/\/$/, ""
 const READ_TIMEOUT_MS = 8_000;
 const WRITE_TIMEOUT_MS = 20_000;
 
-/** Rejects with the code `offline` when no response arrives within `timeoutMs`. */
-export async function fetchWithTimeout(
-  request: Request,
-  timeoutMs = request.method === "GET" ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
-): Promise<Response> {
+/** Rejects with the code `offline` when no response arrives in time. */
+async function fetchWithTimeout(request: Request): Promise<Response> {
+  const timeoutMs = request.method === "GET" ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
@@ -69,7 +67,7 @@ const sessionMiddleware: Middleware = {
 /** Every call rejects with an ApiError unless the response is 2xx. */
 export const api = createClient<paths>({
   baseUrl: API_URL,
-  fetch: (request) => fetchWithTimeout(request),
+  fetch: fetchWithTimeout,
 });
 api.use(sessionMiddleware);
 

@@ -52,7 +52,7 @@ export function RoleList(): ReactElement {
                 label={user.displayName ?? user.email}
                 description={[text.roleNames[user.role], user.displayName && user.email]
                   .filter(Boolean)
-                  .join(" · ")}
+                  .join("\n")}
                 isEmphasized
                 onPress={() => sheet.open(user)}
               />

@@ -121,7 +121,7 @@ export function EditableList<Item extends { key: string }>({
                   trailing={renderControls(item.key, row.label, index)}
                 />
               ) : (
-                <Row {...row} isEmphasized descriptionLineCount={1} />
+                <Row {...row} isEmphasized descriptionLineCount={2} />
               )}
               {error ? (
                 <View className="px-3 pb-3">

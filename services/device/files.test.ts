@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, UploadType } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 
@@ -39,6 +39,24 @@ it("returns null when the document picker is cancelled", async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await filePicker.pickDocument(["text/csv"])).toBeNull();
+});
+
+it("uploads a picked file as the multipart field `file`, with progress in percent", async () => {
+  const asset = { name: "roster.csv", uri: "file:///cache/roster.csv", lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  const upload = jest.spyOn(File.prototype, "upload").mockImplementation(async (_url, options) => {
+    options?.onProgress?.({ bytesSent: 25, totalBytes: 200 });
+    return { status: 200, body: "{}", headers: {} };
+  });
+  const url = "https://vote.example.edu/admin/roster";
+  const onProgress = jest.fn();
+
+  const file = await filePicker.pickDocument(["text/csv"]);
+  await file?.upload({ url, method: "PUT", headers: {}, onProgress, timeoutMs: 1000 });
+
+  const options = { httpMethod: "PUT", uploadType: UploadType.MULTIPART, fieldName: "file" };
+  expect(upload).toHaveBeenCalledWith(url, expect.objectContaining(options));
+  expect(onProgress).toHaveBeenCalledWith(12.5);
 });
 
 it("shares a file whose name has a path separator", async () => {

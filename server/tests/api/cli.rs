@@ -110,7 +110,7 @@ fn exports_the_openapi_document_without_configuration() {
 async fn migrates_an_empty_database_and_serves() {
     let database = TestDatabase::create();
 
-    let process = ServerProcess::start(&create_variables(&database.url)).await;
+    let process = ServerProcess::start(&database).await;
 
     let config = process.anonymous.get("/config").await.expect_success();
     assert_eq!(config["allowedDomains"], json!([]));

@@ -2,22 +2,15 @@
 
 use serde_json::json;
 
-use crate::support::{Client, InboxMode, ServerProcess, TestServer, create_variables};
+use crate::support::{InboxMode, ServerProcess, TestServer};
 
 const EMAIL: &str = "quentin@example.edu";
 
 /// A second instance on the database and the inbox of `server`.
 async fn start_logged_instance(server: &TestServer) -> ServerProcess {
-    let mut variables = create_variables(&server.database.url);
-    variables.insert("SMTP_URL".to_owned(), server.inbox.get_url());
-    variables.insert("RUST_LOG".to_owned(), "trace".to_owned());
-    ServerProcess::start(&variables).await
-}
-
-fn connect_to(process: &ServerProcess, client: &Client) -> Client {
-    process
-        .anonymous
-        .with_session(client.token.clone().unwrap(), client.user_id, &client.email)
+    let smtp_url = server.inbox.get_url();
+    let overrides = [("SMTP_URL", smtp_url.as_str()), ("RUST_LOG", "trace")];
+    ServerProcess::start_with(&server.database, &overrides).await
 }
 
 #[actix_web::test]
@@ -71,7 +64,7 @@ async fn logs_no_choice_of_an_accepted_refused_or_failed_ballot() {
     let server = TestServer::start().await;
     let process = start_logged_instance(&server).await;
     let students = server.create_students(2).await;
-    let [first, second] = [0, 1].map(|index| connect_to(&process, &students[index]));
+    let [first, second] = [0, 1].map(|index| process.connect_as(&students[index]));
     let election = server.create_open_election(json!({})).await;
     let choice = election.get_candidate_id("B");
 

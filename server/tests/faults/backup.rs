@@ -1,5 +1,5 @@
-use crate::harness::{Scenario, ServerProcess, create_postgres_command, run_command, wait_for_row};
-use crate::support::TestDatabase;
+use crate::harness::{Scenario, create_postgres_command, run_command, wait_for_row};
+use crate::support::{ServerProcess, TestDatabase};
 
 #[actix_web::test]
 async fn finishes_an_election_from_a_dump_taken_during_voting() {
@@ -41,10 +41,11 @@ async fn refuses_to_start_with_another_ballot_key() {
         .cast_ballots(&scenario.start_process().await, 0..6)
         .await;
 
-    let mut command = ServerProcess::create_command(scenario.get_database());
-    let error_output =
-        ServerProcess::read_start_error(command.env("BALLOT_KEY", "33".repeat(32))).await;
+    let overrides = [("BALLOT_KEY", &*"33".repeat(32))];
+    let mut process = ServerProcess::spawn(scenario.get_database(), &overrides);
 
+    assert!(!process.wait_for_exit().await.success());
+    let error_output = process.read_log();
     assert!(
         error_output.starts_with("error: BALLOT_KEY differs"),
         "{error_output}"

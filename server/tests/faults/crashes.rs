@@ -2,8 +2,8 @@ use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 use tokio::time::{Duration, sleep};
 
-use crate::harness::{Scenario, ServerProcess, TableLock, wait_for_row};
-use crate::support::{Socket, TestDatabase};
+use crate::harness::{Scenario, TableLock, wait_for_row};
+use crate::support::{ServerProcess, Socket, TestDatabase};
 
 /// Starts the server once per table, and kills it when a job is about to write that table. Unlike a
 /// random delay, this always lands inside the transaction.

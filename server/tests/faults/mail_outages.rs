@@ -3,16 +3,15 @@ use serde_json::json;
 use tokio::net::TcpSocket;
 use tokio::time::{Duration, sleep, timeout};
 
-use crate::harness::{POLL_INTERVAL, Scenario, ServerProcess};
-use crate::support::{InboxMode, TestDatabase};
+use crate::harness::{POLL_INTERVAL, Scenario};
+use crate::support::{InboxMode, ServerProcess, TestDatabase};
 
 /// Several times the test server's database pool, which sign-ins must not occupy while they wait.
 const SIGN_IN_COUNT: usize = 20;
 const SIGN_IN_TIMEOUT: Duration = Duration::from_secs(20);
 
 async fn start_with_smtp_url(scenario: &Scenario, smtp_url: &str) -> ServerProcess {
-    let mut command = ServerProcess::create_command(scenario.get_database());
-    ServerProcess::spawn(command.env("SMTP_URL", smtp_url)).await
+    ServerProcess::start_with(scenario.get_database(), &[("SMTP_URL", smtp_url)]).await
 }
 
 async fn assert_sign_ins_fail(scenario: &Scenario, process: &ServerProcess) {

@@ -26,7 +26,7 @@ async fn answers_overload_with_503_and_retry_after() {
         assert!(response.headers.contains_key("retry-after"));
     }
     #[cfg(target_os = "linux")]
-    assert!(process.read_peak_memory_mib() < 150);
+    assert!(process.read_peak_memory_mib() < 150.0);
     drop(lock);
     requests.count().await;
     scenario.cast_ballots(&process, 0..VOTER_COUNT).await;

@@ -3,6 +3,7 @@ mod client;
 mod database;
 mod election;
 mod inbox;
+#[allow(dead_code, reason = "the fault tests and the benchmark use the rest")]
 mod process;
 mod push_gateway;
 mod server;

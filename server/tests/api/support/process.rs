@@ -1,14 +1,14 @@
 use std::collections::HashMap;
 use std::fs;
-use std::process::{Child, Command};
+use std::process::{Child, Command, ExitStatus};
 use std::time::{Duration, Instant};
 
 use serde_json::Value;
 use tempfile::NamedTempFile;
 
-use super::Client;
+use super::{Client, TestDatabase};
 
-const START_TIMEOUT: Duration = Duration::from_secs(30);
+const TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(20);
 
 /// The server's binary, with none of its variables inherited. libpq's own variables remain.
@@ -21,7 +21,7 @@ pub fn create_command(arguments: &[&str], variables: &HashMap<String, String>) -
     command
 }
 
-/// `hustings-server serve` as a child process, killed with this value.
+/// `hustings-server serve` as a child process, with its scheduler. Dropping it sends SIGKILL.
 pub struct ServerProcess {
     pub anonymous: Client,
     child: Child,
@@ -29,20 +29,32 @@ pub struct ServerProcess {
 }
 
 impl ServerProcess {
-    pub async fn start(variables: &HashMap<String, String>) -> Self {
+    pub async fn start(database: &TestDatabase) -> Self {
+        Self::start_with(database, &[]).await
+    }
+
+    /// `overrides` are environment variables by name. An empty value unsets one.
+    pub async fn start_with(database: &TestDatabase, overrides: &[(&str, &str)]) -> Self {
+        let mut process = Self::spawn(database, overrides);
+        process.anonymous.base_url = format!("http://{}", process.wait_for_address().await);
+        process
+    }
+
+    /// Does not wait for the server to listen.
+    pub fn spawn(database: &TestDatabase, overrides: &[(&str, &str)]) -> Self {
         let log_file = NamedTempFile::new().unwrap();
-        let child = create_command(&["serve"], variables)
+        let child = create_command(&["serve"], &super::create_variables(&database.url))
+            .env_remove("RUST_LOG")
+            .envs(overrides.iter().copied())
             .stdout(log_file.as_file().try_clone().unwrap())
             .stderr(log_file.as_file().try_clone().unwrap())
             .spawn()
             .unwrap();
-        let mut process = Self {
+        Self {
             anonymous: Client::new(String::new()),
             child,
             log_file,
-        };
-        process.anonymous.base_url = format!("http://{}", process.wait_for_address().await);
-        process
+        }
     }
 
     /// Standard output and standard error so far.
@@ -50,8 +62,52 @@ impl ServerProcess {
         fs::read_to_string(self.log_file.path()).unwrap()
     }
 
+    /// Returns a client with the same session that sends its requests to this process.
+    pub fn connect_as(&self, client: &Client) -> Client {
+        let mut client = client.clone();
+        client.base_url.clone_from(&self.anonymous.base_url);
+        client
+    }
+
+    pub fn kill(self) {
+        drop(self);
+    }
+
+    pub fn send_sigterm(&self) {
+        let script = format!("kill -TERM {}", self.child.id());
+        assert!(
+            Command::new("sh")
+                .args(["-c", &script])
+                .status()
+                .unwrap()
+                .success()
+        );
+    }
+
+    pub async fn wait_for_exit(&mut self) -> ExitStatus {
+        let deadline = Instant::now() + TIMEOUT;
+        loop {
+            if let Some(status) = self.child.try_wait().unwrap() {
+                return status;
+            }
+            assert!(Instant::now() < deadline, "the server kept running");
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
+    }
+
+    /// Works on Linux only.
+    pub fn read_peak_memory_mib(&self) -> f64 {
+        let status = fs::read_to_string(format!("/proc/{}/status", self.child.id())).unwrap();
+        let text = status
+            .lines()
+            .find_map(|line| line.strip_prefix("VmHWM:"))
+            .unwrap();
+        let kib: f64 = text.trim().trim_end_matches(" kB").parse().unwrap();
+        kib / 1024.0
+    }
+
     async fn wait_for_address(&self) -> String {
-        let deadline = Instant::now() + START_TIMEOUT;
+        let deadline = Instant::now() + TIMEOUT;
         loop {
             let log = self.read_log();
             let mut entries = log

@@ -1,9 +1,7 @@
 mod postgres;
-mod process;
 mod scenario;
 
 pub use postgres::{PostgresCluster, TableLock, create_postgres_command, run_command};
-pub use process::ServerProcess;
 pub use scenario::Scenario;
 
 use tokio::time::{Duration, sleep, timeout};

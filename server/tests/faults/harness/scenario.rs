@@ -12,8 +12,8 @@ use serde_json::{Value, json};
 use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
-use super::{POLL_INTERVAL, ServerProcess, TIMEOUT};
-use crate::support::{Client, Response, TestDatabase, TestElection, TestServer};
+use super::{POLL_INTERVAL, TIMEOUT};
+use crate::support::{Client, Response, ServerProcess, TestDatabase, TestElection, TestServer};
 
 const CONCURRENT_VOTER_COUNT: usize = 8;
 /// Voters take these in turn, so each voter's choice is known.

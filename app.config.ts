@@ -111,6 +111,7 @@ export default function createConfig(): ExpoConfig {
       ],
       ["./plugins/with-notification-icon", { image: "./assets/notification-icon.png" }],
     ],
+    extra: { bugsnag: { apiKey: process.env.EXPO_PUBLIC_BUGSNAG_API_KEY } },
     experiments: { typedRoutes: true, reactCompiler: true },
   };
 }

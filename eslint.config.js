@@ -26,6 +26,15 @@ const developmentModules = {
   message: "Production code must not import from dev/, e2e/ or test/.",
 };
 
+// A directory imports only from those after it.
+const LAYERS = ["app", "components", "hooks", "api", "store", "services", "lib", "constants"];
+const upwardImports = LAYERS.slice(0, -1).map((layer, index) => ({
+  from: layer,
+  target: LAYERS.slice(index + 1),
+  // This module holds only the generated API types.
+  except: layer === "api" ? ["types.ts"] : [],
+}));
+
 // These work in the preview and in Jest, but not on a phone.
 const BROWSER_GLOBALS = ["crypto", "document", "localStorage", "window"];
 const MISSING_INTL_CLASSES = [
@@ -62,6 +71,7 @@ module.exports = defineConfig([
         "error",
         { paths: [unstyledComponents], patterns: [developmentModules] },
       ],
+      "import/no-restricted-paths": ["error", { zones: upwardImports }],
       "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
       "no-restricted-properties": [
         "error",

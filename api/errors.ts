@@ -1,11 +1,12 @@
 import type { FieldPath, FieldValues, UseFormSetError } from "react-hook-form";
 
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 import type { Schemas } from "./types";
 
 /** The codes that the app branches on. `offline` is the app's own: no response arrived in time. */
-export type ErrorCode =
+type ErrorCode =
   | "offline"
   | "already_voted"
   | "challenge_expired"
@@ -44,6 +45,10 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError
 /** Returns text for the user. Only the server's messages are written for them. */
 export function getErrorMessage(error: unknown, fallback = messages.common.unknownError): string {
   return error instanceof ApiError ? error.message : fallback;
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), "error");
 }
 
 /** Puts the server's field errors on a form. Returns false when `error` has none. */

@@ -16,7 +16,7 @@ import type { Election, Schemas } from "./types";
 
 export type StatusAction = "publish" | "unpublish" | "open" | "close" | "certify";
 
-export interface EditableElection {
+interface EditableElection {
   election: Election;
   memberEmails: string[];
 }

@@ -10,7 +10,7 @@ import { api, readData } from "./client";
 import { queryClient } from "./query-client";
 import type { Schemas } from "./types";
 
-export const profileOptionsQuery = queryOptions({
+const profileOptionsQuery = queryOptions({
   queryKey: ["profile-options"],
   queryFn: async () => (await readData(api.GET("/profile-options"))).items,
 });

@@ -1,7 +1,7 @@
 import { useMe } from "@/api/me";
 import { useIsSignedIn } from "@/store/session";
 
-export type Access = "signedOut" | "needsProfile" | "granted";
+type Access = "signedOut" | "needsProfile" | "granted";
 
 /** A session whose user has not loaded yet is granted, so that the app opens offline. */
 export function useAccess(): Access {

@@ -30,7 +30,7 @@ export function useBallotConfirmation(onConfirmed: () => void): BallotConfirmati
     void biometrics.getEnrolledKind().then(setBiometricKind);
   }, [biometrics]);
 
-  function finish(): void {
+  function finishConfirmation(): void {
     setIsConfirmed(true);
     setIsCodeSheetOpen(false);
     onConfirmed();
@@ -40,7 +40,7 @@ export function useBallotConfirmation(onConfirmed: () => void): BallotConfirmati
     mutationFn: async (method: "biometrics" | "code") => {
       if (method === "biometrics" && (await biometrics.getEnrolledKind())) {
         const result = await biometrics.authenticate(messages.ballot.biometricPrompt);
-        if (result === "success") return finish();
+        if (result === "success") return finishConfirmation();
         if (result === "cancelled") return;
       }
       // A code from a sheet that the voter closed is still in their inbox.
@@ -59,6 +59,6 @@ export function useBallotConfirmation(onConfirmed: () => void): BallotConfirmati
     codeSent,
     isCodeSheetOpen,
     closeCodeSheet: () => setIsCodeSheetOpen(false),
-    verifyCode: (code) => verifyConfirmationCode(code).then(finish),
+    verifyCode: (code) => verifyConfirmationCode(code).then(finishConfirmation),
   };
 }

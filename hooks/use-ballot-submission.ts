@@ -3,10 +3,9 @@ import { useState } from "react";
 
 import { cacheParticipation, castBallot } from "@/api/ballots";
 import { electionKeys } from "@/api/elections";
-import { ApiError, hasErrorCode } from "@/api/errors";
+import { ApiError, hasErrorCode, showErrorToast } from "@/api/errors";
 import { queryClient } from "@/api/query-client";
 import type { Election } from "@/api/types";
-import { showErrorToast } from "@/components/ui/toast";
 import { createBallotInput } from "@/lib/ballot";
 import { playHaptic } from "@/lib/feedback";
 import { useServices } from "@/services";

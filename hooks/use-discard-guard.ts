@@ -2,12 +2,20 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 
-import type { ConfirmSheetProps } from "@/components/ui/confirm-sheet";
 import { messages } from "@/lib/i18n";
 
 interface DiscardGuard {
   /** Spread these on a ConfirmSheet. */
-  sheetProps: ConfirmSheetProps;
+  sheetProps: {
+    isOpen: boolean;
+    title: string;
+    message: string;
+    confirmLabel: string;
+    cancelLabel: string;
+    isDestructive: boolean;
+    onClose: () => void;
+    onConfirm: () => void;
+  };
   /** Call before navigating away after a save. */
   allowLeaving: () => void;
 }

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 
 import { useChangeStatus, useDeleteElection, type StatusAction } from "@/api/management";
-import { showToast } from "@/components/ui/toast";
 import { useSheet, type Sheet } from "@/hooks/use-sheet";
-import { playHaptic } from "@/lib/feedback";
+import { playHaptic, showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { storeEdits } from "@/store/officer-edits";
 import { useUserId } from "@/store/session";

@@ -5,26 +5,25 @@ import { createContext, use, useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 
-import { applyFieldErrors, hasErrorCode } from "@/api/errors";
+import { applyFieldErrors, hasErrorCode, showErrorToast } from "@/api/errors";
 import { createElection, replaceElection, updateElection } from "@/api/management";
 import type { Election, Schemas } from "@/api/types";
-import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useSheet, type Sheet } from "@/hooks/use-sheet";
 import { NEW_ELECTION_ID, toElectionInput, type ElectionValues } from "@/lib/election-form";
 import { createElectionSchema, findErrorMessage } from "@/lib/election-schema";
-import { playHaptic } from "@/lib/feedback";
+import { playHaptic, showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { storeEdits, useHasElectionEdits } from "@/store/officer-edits";
 import { useUserId } from "@/store/session";
 
 /** `replace` saves over a newer version, and `create` saves the values as a new draft. */
-export type SaveMode = "create" | "update" | "replace";
+type SaveMode = "create" | "update" | "replace";
 
 /** `stale`: a newer version exists. `locked`: the draft was published, deleted or handed over. */
-export type Conflict = "stale" | "locked";
+type Conflict = "stale" | "locked";
 
-export interface ElectionEditor {
+interface ElectionEditor {
   electionId: string;
   limits: Schemas["Limits"];
   form: UseFormReturn<ElectionValues>;

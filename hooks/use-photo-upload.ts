@@ -1,8 +1,8 @@
 import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { showErrorToast } from "@/api/errors";
 import { uploadPhoto } from "@/api/uploads";
-import { showErrorToast } from "@/components/ui/toast";
 import { useElectionEditor } from "@/hooks/use-election-editor";
 import { useServices } from "@/services";
 import type { PickedFile } from "@/services/types";

@@ -2,10 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type Control } from "react-hook-form";
 import { z } from "zod";
 
-import { applyFieldErrors } from "@/api/errors";
+import { applyFieldErrors, showErrorToast } from "@/api/errors";
 import { useSaveProfile } from "@/api/me";
 import type { User } from "@/api/types";
-import { showErrorToast } from "@/components/ui/toast";
 import { messages } from "@/lib/i18n";
 import { studentIdSchema } from "@/lib/text-schema";
 

@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { useImportRoster, usePreviewRoster } from "@/api/admin";
 import { useConfig } from "@/api/config";
+import { showErrorToast } from "@/api/errors";
 import type { Schemas } from "@/api/types";
-import { showErrorToast } from "@/components/ui/toast";
 import { useServices } from "@/services";
 
 /** File providers label a CSV file in many ways, so the server decides what it can read. */

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { showErrorToast } from "@/components/ui/toast";
+import { showErrorToast } from "@/api/errors";
 import { useServices } from "@/services";
 
 export interface ExportFile {

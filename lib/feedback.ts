@@ -1,5 +1,6 @@
 import * as Haptics from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
+import Toast from "react-native-toast-message";
 
 const HAPTICS = {
   selection: () => Haptics.selectionAsync(),
@@ -14,4 +15,9 @@ export function playHaptic(kind: keyof typeof HAPTICS): void {
 /** Has VoiceOver or TalkBack speak `message`. */
 export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showToast(message: string, type: "success" | "error" = "success"): void {
+  Toast.show({ type, text1: message, visibilityTime: type === "error" ? 6000 : 2500 });
+  announceMessage(message);
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export interface MemberList {
+interface MemberList {
   /** Lowercase and unique, in the order of the text. */
   emails: string[];
   /** Words that hold an "@" and are not an address. */

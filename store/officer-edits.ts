@@ -6,7 +6,7 @@ import type { ElectionValues } from "@/lib/election-form";
 import { createPersistStorage } from "./storage";
 
 /** What an officer has typed for one election and not sent yet. */
-export interface OfficerEdits {
+interface OfficerEdits {
   userId: string;
   /** `NEW_ELECTION_ID` for an election that the server does not hold yet. */
   electionId: string;
@@ -14,7 +14,7 @@ export interface OfficerEdits {
   updateBody?: string;
 }
 
-export type EditsKey = Pick<OfficerEdits, "userId" | "electionId">;
+type EditsKey = Pick<OfficerEdits, "userId" | "electionId">;
 
 interface OfficerEditState {
   entries: OfficerEdits[];

@@ -3,7 +3,7 @@ import type { Schemas } from "@/api/types";
 import { CONFIG } from "./builders";
 import { FakeWebSocket } from "./fake-web-socket";
 
-export interface RecordedRequest {
+interface RecordedRequest {
   url: URL;
   headers: Headers;
   /** Parsed, if it is JSON. */

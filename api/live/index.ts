@@ -8,7 +8,6 @@ import { applyLiveEvent, invalidateElections } from "./cache-updates";
 import { LiveClient } from "./client";
 
 export { getElectionRoom } from "./cache-updates";
-export type { LiveEvent } from "./client";
 
 /** Every client receives `electionsChanged` at once, so each refetches after a random delay. */
 const MAX_REFETCH_DELAY_MS = 5_000;

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { SwitchRow } from "@/components/ui/row";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { useServices } from "@/services";
 import { unlockApp } from "@/store/lock";

@@ -4,8 +4,8 @@ import { useRemovePasskey, type Passkey } from "@/api/passkeys";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row";
-import { showToast } from "@/components/ui/toast";
 import { useCampusTime } from "@/hooks/use-campus-time";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 const text = messages.account.passkeys;

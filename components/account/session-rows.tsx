@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { signOut, useDeleteAccount } from "@/api/auth";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Row } from "@/components/ui/row";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 export function SignOutRow(): ReactElement {

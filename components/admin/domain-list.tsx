@@ -10,8 +10,8 @@ import { QueryState } from "@/components/ui/query-state";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Page, PageTitle } from "@/components/ui/screen";
 import { SkeletonCards } from "@/components/ui/skeleton";
-import { showToast } from "@/components/ui/toast";
 import { useSheet } from "@/hooks/use-sheet";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 const text = messages.admin;

@@ -10,8 +10,8 @@ import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
 import { OptionRow } from "@/components/ui/option-row";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
 import type { Sheet } from "@/hooks/use-sheet";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { useUserId } from "@/store/session";
 

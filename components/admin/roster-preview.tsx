@@ -11,11 +11,10 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Row } from "@/components/ui/row";
 import { Page, PageTitle } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
 import type { Tone } from "@/constants/colors";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import type { RosterUpload } from "@/hooks/use-roster-upload";
-import { playHaptic } from "@/lib/feedback";
+import { playHaptic, showToast } from "@/lib/feedback";
 import { formatNumber } from "@/lib/format";
 import { messages } from "@/lib/i18n";
 

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { useAddRosterStudent, useRosterStatus } from "@/api/admin";
-import { applyFieldErrors } from "@/api/errors";
+import { applyFieldErrors, showErrorToast } from "@/api/errors";
 import { useProfileOptions } from "@/api/profile-options";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -12,8 +12,8 @@ import { OfflineBanner } from "@/components/ui/offline-banner";
 import { goBack, Page, PageTitle } from "@/components/ui/screen";
 import { SelectField } from "@/components/ui/select-field";
 import { TextField } from "@/components/ui/text-field";
-import { showErrorToast, showToast } from "@/components/ui/toast";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { emailSchema, studentIdSchema } from "@/lib/text-schema";
 

@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import type { Election } from "@/api/types";
 import { EmptyState } from "@/components/ui/empty-state";
 import { goBack, Page } from "@/components/ui/screen";
-import { showToast } from "@/components/ui/toast";
 import { useBallotDraft } from "@/hooks/use-ballot-draft";
 import { useBallotSubmission } from "@/hooks/use-ballot-submission";
 import { useCampusTime } from "@/hooks/use-campus-time";
 import { isAnswered } from "@/lib/ballot";
 import { describeVotingState } from "@/lib/election";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { saveDraft } from "@/store/ballot-drafts";
 

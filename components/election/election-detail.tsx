@@ -4,13 +4,13 @@ import { View } from "react-native-css/components";
 
 import { useConfig } from "@/api/config";
 import { useElection } from "@/api/elections";
+import { showErrorToast } from "@/api/errors";
 import type { Election } from "@/api/types";
 import { AlertOffer } from "@/components/notifications/permission-banner";
 import { Note } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { Page, PageTitle } from "@/components/ui/screen";
-import { showErrorToast } from "@/components/ui/toast";
 import { messages } from "@/lib/i18n";
 
 import { StatusBadge, VoterBadges } from "./election-badges";

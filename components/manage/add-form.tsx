@@ -48,7 +48,7 @@ export function AddForm({
     }
   }
 
-  function submit(): void {
+  function submitValue(): void {
     if (!isSubmitting) void handleSubmit(addValue)();
   }
 
@@ -66,10 +66,10 @@ export function AddForm({
             autoCorrect={false}
             returnKeyType="done"
             submitBehavior="submit"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitValue}
           />
         </View>
-        <Button label={messages.manage.add} isLoading={isSubmitting} onPress={submit} />
+        <Button label={messages.manage.add} isLoading={isSubmitting} onPress={submitValue} />
       </View>
     </Field>
   );

@@ -11,8 +11,8 @@ import { OfflineBanner } from "@/components/ui/offline-banner";
 import { QueryState } from "@/components/ui/query-state";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Page, PageTitle } from "@/components/ui/screen";
-import { showToast } from "@/components/ui/toast";
 import { useSheet } from "@/hooks/use-sheet";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { emailSchema } from "@/lib/text-schema";
 

@@ -10,8 +10,8 @@ import type { Schemas } from "@/api/types";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
-import { showToast } from "@/components/ui/toast";
 import type { Sheet } from "@/hooks/use-sheet";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 type Option = Schemas["ProfileOption"];

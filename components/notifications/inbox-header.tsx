@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { showErrorToast } from "@/api/errors";
 import { useMarkAllAsRead, useNotifications } from "@/api/notifications";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { TabTitle } from "@/components/ui/screen";
-import { showErrorToast } from "@/components/ui/toast";
 import { messages } from "@/lib/i18n";
 
 import { PermissionBanner } from "./permission-banner";

@@ -63,7 +63,7 @@ export function CodeForm({
     if (isSubmittedOnLastDigit && code.length === CODE_LENGTH) void submit();
   }
 
-  async function resend(): Promise<void> {
+  async function requestNewCode(): Promise<void> {
     setResendState("sending");
     try {
       setResendAt(getTimeAfter((await resendCode()).resendAfterSeconds));
@@ -103,7 +103,7 @@ export function CodeForm({
           }
           isDisabled={secondsUntilResend > 0}
           isLoading={resendState === "sending"}
-          onPress={resend}
+          onPress={requestNewCode}
         />
       </View>
     </View>

@@ -13,7 +13,7 @@ import { ThemeScope } from "./theme-scope";
 
 const MAX_BODY_HEIGHT_RATIO = 0.65;
 
-export interface BottomSheetProps {
+interface BottomSheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;

@@ -9,7 +9,7 @@ import { Button } from "./button";
 import { FieldError } from "./field";
 import { Text } from "./text";
 
-export interface ConfirmSheetProps {
+interface ConfirmSheetProps {
   isOpen: boolean;
   onClose: () => void;
   onConfirm: () => void;

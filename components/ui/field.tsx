@@ -21,7 +21,7 @@ export function FieldError({ message }: Readonly<{ message: string }>): ReactEle
   );
 }
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   error?: string;

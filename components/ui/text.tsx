@@ -25,7 +25,7 @@ const VARIANTS = {
   footnote: { className: "text-footnote", weight: "regular" },
 } satisfies Record<string, { className: string; weight: Weight }>;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: Weight;
   color?: ColorName;

@@ -3,9 +3,6 @@ import { View } from "react-native-css/components";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { getErrorMessage } from "@/api/errors";
-import { announceMessage } from "@/lib/feedback";
-
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
@@ -32,13 +29,4 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return <Toast config={toastConfig} topOffset={insets.top + 12} />;
-}
-
-export function showToast(message: string, type: "success" | "error" = "success"): void {
-  Toast.show({ type, text1: message, visibilityTime: type === "error" ? 6000 : 2500 });
-  announceMessage(message);
-}
-
-export function showErrorToast(error: unknown): void {
-  showToast(getErrorMessage(error), "error");
 }

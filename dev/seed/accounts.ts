@@ -38,7 +38,7 @@ export async function mapConcurrently<Item, Result>(
   return results;
 }
 
-function register(campus: Campus, { email, ...profile }: Person): Promise<Account> {
+function registerStudent(campus: Campus, { email, ...profile }: Person): Promise<Account> {
   return signIn(campus, email, profile);
 }
 
@@ -62,7 +62,7 @@ async function importRoster(campus: Campus, admin: Account): Promise<void> {
 }
 
 async function registerOfficer(campus: Campus, admin: Account, person: Person): Promise<Account> {
-  const account = await register(campus, person);
+  const account = await registerStudent(campus, person);
   await getData(
     admin.api.PUT("/admin/users/{id}/role", {
       ...createIdParams(account.user.id),
@@ -79,7 +79,9 @@ export async function createAccounts(campus: Campus, admin: Account): Promise<Ac
   return {
     admin,
     officer: await registerOfficer(campus, admin, OFFICER),
-    student: await register(campus, STUDENT),
-    classmates: await mapConcurrently(REGISTERED_CLASSMATES, (person) => register(campus, person)),
+    student: await registerStudent(campus, STUDENT),
+    classmates: await mapConcurrently(REGISTERED_CLASSMATES, (person) =>
+      registerStudent(campus, person),
+    ),
   };
 }

@@ -26,7 +26,7 @@ export interface StandInState {
   reportedErrors: { message: string; electionId?: string }[];
 }
 
-export interface StandInControls {
+interface StandInControls {
   getState(): StandInState;
   updateState(changes: Partial<StandInState>): void;
   tapNotification(tap: NotificationTap): void;

@@ -14,7 +14,7 @@ export interface Account {
   api: ApiClient;
 }
 
-export function createApiClient(baseUrl: string, token?: string): ApiClient {
+function createApiClient(baseUrl: string, token?: string): ApiClient {
   return createClient<paths>({
     baseUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},

@@ -1,7 +1,7 @@
 import type { Campus } from "./campus";
 
 /** One entry a voter: the candidate names for each question, as `buildAnswers` takes them. */
-export type Ballots = string[][][];
+type Ballots = string[][][];
 
 type Options = NonNullable<Parameters<Campus["createElection"]>[0]> & {
   ballots: Ballots;

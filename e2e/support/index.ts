@@ -1,4 +1,4 @@
-export { type Account, createIdParams, getData, type Schemas } from "@/dev/support/api";
+export { createIdParams, getData, type Schemas } from "@/dev/support/api";
 
 export * from "./builders";
 export type { Campus } from "./campus";

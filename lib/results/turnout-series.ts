@@ -1,7 +1,7 @@
 import type { Schemas } from "@/api/types";
 import { HOUR_MS } from "@/lib/time";
 
-export interface TurnoutPoint {
+interface TurnoutPoint {
   /** Epoch milliseconds. */
   time: number;
   /** The ballots cast up to `time`. */

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import Constants from "expo-constants";
 import { Appearance } from "react-native";
 
 import type { ColorSchemePreference, Services } from "../types";
@@ -20,7 +21,7 @@ export function createDeviceServices(): Services {
   // NetInfo would otherwise probe a third party's address. Configuring it drops every listener,
   // so this comes before Bugsnag adds its own.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
+  const crashReporter = createCrashReporter(Constants.expoConfig?.extra?.bugsnag.apiKey);
   const storageServices = createStorageServices();
   return {
     ...storageServices,

@@ -8,9 +8,9 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { QueryState } from "@/components/ui/query-state";
 import { goBack, Page } from "@/components/ui/screen";
-import { showToast } from "@/components/ui/toast";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useProfileForm } from "@/hooks/use-profile-form";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 function ProfileEditor({ user }: Readonly<{ user: User }>): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import { useSaveMutedKinds } from "@/api/alerts";
+import { showErrorToast } from "@/api/errors";
 import { KIND_STYLES } from "@/components/notifications/kind-styles";
 import { PermissionBanner } from "@/components/notifications/permission-banner";
 import { Note } from "@/components/ui/banner";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Page } from "@/components/ui/screen";
-import { showErrorToast } from "@/components/ui/toast";
 import { messages } from "@/lib/i18n";
 import type { NotificationKind } from "@/services";
 import { useSettingsStore } from "@/store/settings";

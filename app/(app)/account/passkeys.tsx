@@ -11,7 +11,7 @@ import { OfflineBanner } from "@/components/ui/offline-banner";
 import { QueryState } from "@/components/ui/query-state";
 import { Page, PageTitle } from "@/components/ui/screen";
 import { SkeletonCards } from "@/components/ui/skeleton";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { useServices } from "@/services";
 
@@ -20,14 +20,21 @@ const text = messages.account.passkeys;
 function AddPasskeyButton(): ReactElement {
   const addPasskey = useAddPasskey();
 
-  function add(): void {
+  function registerPasskey(): void {
     addPasskey.mutate(modelName ?? text.defaultName, {
       onSuccess: (passkey) => passkey && showToast(text.added),
       onError: (error) => showToast(getErrorMessage(error, text.addFailed), "error"),
     });
   }
 
-  return <Button icon="add" label={text.add} isLoading={addPasskey.isPending} onPress={add} />;
+  return (
+    <Button
+      icon="add"
+      label={text.add}
+      isLoading={addPasskey.isPending}
+      onPress={registerPasskey}
+    />
+  );
 }
 
 export default function PasskeysScreen(): ReactElement {

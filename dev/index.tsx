@@ -1,5 +1,5 @@
 import "@expo/metro-runtime";
-import "./preview-font.css";
+import "./preview.css";
 
 import { registerApp } from "@/register-app";
 

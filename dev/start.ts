@@ -5,7 +5,14 @@ import { parseArgs } from "node:util";
 
 import { seedCampus, TEST_LOGINS } from "./seed";
 import { signIn } from "./support/api";
-import { createDatabase, dropDatabase, hasDatabase, runSql } from "./support/database";
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseComment,
+  hasDatabase,
+  runSql,
+  setDatabaseComment,
+} from "./support/database";
 import { PREVIEW_ROOT, startMetro } from "./support/expo";
 import { type Inbox, startInbox } from "./support/inbox";
 import { probePort, stopProcess, waitForHttp } from "./support/processes";
@@ -21,6 +28,9 @@ import {
 } from "./support/settings";
 
 const METRO_TIMEOUT_MS = 180_000;
+
+/** The database's comment while the seed runs. A start that finds it drops the database. */
+const SEEDING_COMMENT = "Seeding has not finished";
 
 const { values: flags } = parseArgs({
   options: {
@@ -51,7 +61,7 @@ function getLanAddress(): string {
 }
 
 async function prepareDatabase(databaseUrl: string): Promise<void> {
-  if (flags.reset) {
+  if (flags.reset || (await getDatabaseComment(databaseUrl)) === SEEDING_COMMENT) {
     await dropDatabase(databaseUrl);
   }
   if (!(await hasDatabase(databaseUrl))) {
@@ -60,13 +70,15 @@ async function prepareDatabase(databaseUrl: string): Promise<void> {
 }
 
 async function seedIfEmpty(serverOptions: ServerOptions, inbox: Inbox): Promise<void> {
-  const users = await runSql(serverOptions.databaseUrl, "SELECT FROM users LIMIT 1");
+  const { databaseUrl, port } = serverOptions;
+  const users = await runSql(databaseUrl, "SELECT FROM users LIMIT 1");
   if (users.length === 0) {
     console.log("Seeding the campus...");
+    await setDatabaseComment(databaseUrl, SEEDING_COMMENT);
     await initializeCampus(serverOptions);
-    const { databaseUrl, port } = serverOptions;
     const campus = { apiUrl: `http://127.0.0.1:${port}`, databaseUrl, inbox };
     await seedCampus(campus, await signIn(campus, ADMIN_EMAIL));
+    await setDatabaseComment(databaseUrl, "");
   }
 }
 
@@ -114,9 +126,10 @@ async function startAll(inbox: Inbox): Promise<void> {
     summary.push(`Metro for phones http://${phoneHost}:${metroPort}`);
   }
   summary.push("", "Test logins (each code is printed here when it is mailed):");
-  for (const [label, email] of Object.entries(TEST_LOGINS)) {
-    summary.push(`${label.padEnd(17)}${email}`);
+  for (const [label, login] of Object.entries(TEST_LOGINS)) {
+    summary.push(`${label.padEnd(17)}${login}`);
   }
+  summary.push("", "Only addresses on the seeded roster can sign in.");
   console.log(`\nHustings is running. Ctrl-C stops it.\n\n${summary.join("\n")}\n`);
 }
 

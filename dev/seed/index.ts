@@ -8,7 +8,7 @@ import { runElection } from "./run-election";
 
 export const TEST_LOGINS = {
   Student: STUDENT.email,
-  "First sign-in": NEW_STUDENT.email,
+  "New student": `${NEW_STUDENT.email} (shows first-time setup)`,
   Officer: OFFICER.email,
   Administrator: ADMIN.email,
 };

@@ -1,6 +1,12 @@
-import { Client, escapeIdentifier, type QueryResultRow } from "pg";
+import { userInfo } from "node:os";
 
-import { SetupError } from "./settings";
+import { Client, defaults, escapeIdentifier, escapeLiteral, type QueryResultRow } from "pg";
+
+import { DEFAULT_DATABASE_HOST, SetupError } from "./settings";
+
+// Where a URL names no user or host, connect as the server's libpq does. pg would use $USER and TCP.
+defaults.user = userInfo().username;
+defaults.host = DEFAULT_DATABASE_HOST;
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -62,6 +68,24 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceSql(
     databaseUrl,
     `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
+  );
+}
+
+/** Returns null when the database has no comment or does not exist. */
+export async function getDatabaseComment(databaseUrl: string): Promise<string | null> {
+  const [row] = await runMaintenanceSql(
+    databaseUrl,
+    "SELECT shobj_description(oid, 'pg_database') AS comment FROM pg_database WHERE datname = $1",
+    [getDatabaseName(databaseUrl)],
+  );
+  return row?.comment ?? null;
+}
+
+/** An empty `comment` removes it. */
+export async function setDatabaseComment(databaseUrl: string, comment: string): Promise<void> {
+  await runMaintenanceSql(
+    databaseUrl,
+    `COMMENT ON DATABASE ${quoteDatabaseName(databaseUrl)} IS ${escapeLiteral(comment)}`,
   );
 }
 

@@ -1,5 +1,4 @@
 import { existsSync } from "node:fs";
-import { userInfo } from "node:os";
 import path from "node:path";
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
@@ -14,13 +13,15 @@ export class SetupError extends Error {}
 const LINUX_SOCKET_DIRECTORY = "/var/run/postgresql";
 
 /** Stock PostgreSQL needs no password on its socket on Linux, or on localhost on macOS. */
+export const DEFAULT_DATABASE_HOST = existsSync(LINUX_SOCKET_DIRECTORY)
+  ? LINUX_SOCKET_DIRECTORY
+  : "localhost";
+
 export function getDatabaseUrl(): string {
-  if (process.env.DATABASE_URL) {
-    return process.env.DATABASE_URL;
-  }
-  const host = existsSync(LINUX_SOCKET_DIRECTORY) ? LINUX_SOCKET_DIRECTORY : "localhost";
-  const user = process.env.PGUSER ?? userInfo().username;
-  return `postgres://${encodeURIComponent(user)}@${encodeURIComponent(host)}/hustings_dev`;
+  return (
+    process.env.DATABASE_URL ||
+    `postgres://${encodeURIComponent(DEFAULT_DATABASE_HOST)}/hustings_dev`
+  );
 }
 
 export const DEFAULT_PORTS = {

@@ -22,3 +22,8 @@
   font-weight: 700;
   src: local("Inter Bold"), local("Roboto Bold");
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and draws the thumb teal. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

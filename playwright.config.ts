@@ -25,5 +25,6 @@ export default defineConfig({
       timeout: 180_000,
       use: { contextOptions: { reducedMotion: "reduce" } },
     },
+    { name: "benchmark", testMatch: "*.benchmark.ts", timeout: 600_000, fullyParallel: false },
   ],
 });

@@ -6,7 +6,6 @@ import {
   getScheduledTitles,
   moveToLastHour,
   openWithAlerts,
-  postUpdate,
 } from "./support/alerts";
 import { fillSingleChoiceBallot, getButton, signInByCode, turnOnLock } from "./support/steps";
 
@@ -143,7 +142,7 @@ test("a muted kind is not sent", async ({ campus, phone, page }) => {
     .poll(async () => (await getData(account.api.GET("/me"))).mutedKinds)
     .toEqual(["update"]);
 
-  await postUpdate(campus, election);
+  await campus.postUpdate(election);
   await campus.runElectionAction(election, "close");
 
   await expect.poll(() => getDisplayedTitles(phone)).toContain("Results are in");
@@ -155,7 +154,7 @@ test("the background task shows an update once", async ({ campus, phone, page })
   await openWithAlerts(phone, { account, path: "/notifications" });
   await expect(page.getByText("Voting is open")).toBeVisible();
   await phone.setAppState("background");
-  await postUpdate(campus, election);
+  await campus.postUpdate(election);
 
   await phone.runBackgroundTask();
   await phone.runBackgroundTask();
@@ -180,7 +179,7 @@ test("with permission refused, an alert still reaches the Notifications tab", as
 
 test("Mark all as read clears the tab badge", async ({ campus, phone, page }) => {
   const { account, election } = await createVoterAndElection(campus);
-  await postUpdate(campus, election);
+  await campus.postUpdate(election);
   await phone.open({ account, path: "/notifications" });
   await expect(page.getByRole("tab", { name: "Notifications, 2 unread" })).toBeVisible();
 

@@ -7,7 +7,6 @@ import {
   addQuestion,
   confirmAction,
   getTextbox,
-  getVisibleText,
   openEditor,
   openManageTab,
   pickFile,
@@ -15,7 +14,7 @@ import {
   pressRow,
   saveDraft,
 } from "./support/manage-steps";
-import { getButton, signInByCode } from "./support/steps";
+import { getButton, getVisibleText, signInByCode } from "./support/steps";
 
 test.describe("on a phone in another time zone", () => {
   test.use({ timezoneId: "Asia/Tokyo" });

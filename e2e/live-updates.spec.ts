@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { createIdParams, expect, getData, test, type Phone } from "./support";
+import { expect, test, type Phone } from "./support";
 import { createCountedElection, repeatBallot } from "./support/counted-election";
 import { fillSingleChoiceBallot } from "./support/steps";
 
@@ -53,11 +53,11 @@ test("a posted update reaches the election's open screen", async ({ campus, phon
   const account = await campus.createStudent();
   const { id } = await campus.createElection();
   await openInRoom(phone, { account, path: `/elections/${id}` });
-  const body = { body: "The debate moves to the Main Hall." };
+  const body = "The debate moves to the Main Hall.";
 
-  await getData(campus.admin.api.POST("/elections/{id}/updates", { ...createIdParams(id), body }));
+  await campus.postUpdate({ id }, body);
 
-  await expect(page.getByText(body.body).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(body).filter({ visible: true })).toBeVisible();
 });
 
 test("a live tally appears with the first batch and names a leader", async ({

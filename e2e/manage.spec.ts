@@ -4,14 +4,13 @@ import {
   confirmAction,
   expectStatus,
   getTextbox,
-  getVisibleText,
   openManagedElection,
   openManageTab,
   pressManageTab,
   pressRow,
   saveDraft,
 } from "./support/manage-steps";
-import { fillSingleChoiceBallot, getButton } from "./support/steps";
+import { fillSingleChoiceBallot, getButton, getVisibleText } from "./support/steps";
 
 test("acceptance check 3: publishing a question with one candidate is refused", async ({
   campus,

@@ -1,16 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { buildQuestion, expect, test, type Schemas } from "./support";
+import { buildQuestion, buildYesNoQuestion, expect, test, type Schemas } from "./support";
 import { createCountedElection, repeatBallot } from "./support/counted-election";
-
-const YES_NO_QUESTION: Schemas["QuestionInput"] = {
-  prompt: "Raise the activity fee?",
-  method: "single",
-  candidates: [
-    { name: "Yes", kind: "yes" },
-    { name: "No", kind: "no" },
-  ],
-};
 
 function getBar(page: Page, name: string) {
   return page.getByRole("listitem", { name, exact: true });
@@ -126,7 +117,7 @@ for (const { outcome, yesCount, nonVoterCount } of [
         type: "initiative",
         passThreshold: { numerator: 2, denominator: 3 },
         minimumTurnoutPercent: 50,
-        questions: [YES_NO_QUESTION],
+        questions: [buildYesNoQuestion()],
         ballots: [...repeatBallot(yesCount, "Yes"), ...repeatBallot(2, "No")],
         nonVoterCount,
       }),
@@ -138,7 +129,7 @@ for (const { outcome, yesCount, nonVoterCount } of [
 
 test("a student scrolls to the result of the 100th question", async ({ campus, phone, page }) => {
   const questions = Array.from({ length: 100 }, (_, index) => ({
-    ...YES_NO_QUESTION,
+    ...buildYesNoQuestion(),
     prompt: `Adopt amendment ${index + 1}?`,
   }));
   const ballots = [questions.map((_, index) => [index < 99 ? "Yes" : "No"])];

@@ -3,22 +3,19 @@ import type { Page } from "@playwright/test";
 import {
   buildAnswers,
   buildQuestion,
-  type Campus,
   createIdParams,
   expect,
   getData,
-  type Phone,
   test,
+  type Campus,
+  type ElectionOptions,
+  type Phone,
 } from "./support";
 import { fillSingleChoiceBallot, getButton, signInByCode } from "./support/steps";
 
 const NAMES = ["Amara Okafor", "Daniel Reyes", "Mei Tanaka"];
 
-async function openElection(
-  campus: Campus,
-  phone: Phone,
-  options: Parameters<Campus["createElection"]>[0] = {},
-) {
+async function openElection(campus: Campus, phone: Phone, options: ElectionOptions = {}) {
   const account = await campus.createStudent();
   const election = await campus.createElection(options);
   await phone.open({ account, path: `/elections/${election.id}` });

@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { type Campus, defineScreen, expect, getData } from "../support";
-import { moveToLastHour, postUpdate } from "../support/alerts";
+import { defineScreen, expect, getData, LONG_NAME, type Campus } from "../support";
+import { moveToLastHour } from "../support/alerts";
 import { getButton, turnOnLock } from "../support/steps";
 
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz";
 const LONG_TITLE =
   "Referendum on Extending the Opening Hours of the Main Library and All Departmental Reading Rooms";
 
@@ -107,7 +106,7 @@ defineScreen({
     await campus.runSql("UPDATE alerts SET created_at = created_at - interval '3 days'");
     await getData(account.api.POST("/notifications/read-all"));
     const election = await campus.createElection();
-    await postUpdate(campus, election);
+    await campus.postUpdate(election);
     await moveToLastHour(campus, election);
     return { account, path: "/notifications", standIns: { notificationPermission: "denied" } };
   },
@@ -121,7 +120,7 @@ defineScreen({
     const account = await campus.createOfficer();
     const election = await campus.createElection({ title: LONG_TITLE });
     for (let index = 0; index < 100; index++) {
-      await postUpdate(campus, election, "The forum has moved to the Main Hall. ".repeat(8));
+      await campus.postUpdate(election, "The forum has moved to the Main Hall. ".repeat(8));
     }
     return { account, path: "/notifications", standIns: { notificationPermission: "granted" } };
   },

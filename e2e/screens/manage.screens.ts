@@ -5,20 +5,20 @@ import { REPOSITORY_ROOT } from "@/dev/support/settings";
 import {
   buildElection,
   buildQuestion,
-  type Campus,
+  buildYesNoQuestion,
   createIdParams,
   defineScreen,
   getData,
   getTimeFromNow,
   HOUR_MS,
+  LONG_NAME,
+  type Campus,
+  type ElectionOptions,
   type Schemas,
 } from "../support";
 import { getTextbox, pickFile, pressManageTab, pressRow } from "../support/manage-steps";
 import { getButton } from "../support/steps";
 
-type ElectionOptions = Parameters<Campus["createElection"]>[0];
-
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh 李明 🎓";
 const LONG_TITLE =
   "Special Election for the Interdisciplinary Graduate and Professional Students' Council 2027";
 
@@ -35,12 +35,7 @@ const INITIATIVE: ElectionOptions = {
   type: "initiative",
   passThreshold: { numerator: 2, denominator: 3 },
   minimumTurnoutPercent: 15,
-  questions: [
-    buildQuestion("single", [], {
-      prompt: "Raise the activity fee by $5?",
-      candidates: [{ name: "Yes" }, { name: "No" }],
-    }),
-  ],
+  questions: [buildYesNoQuestion()],
 };
 
 const BROKEN_DRAFT: ElectionOptions = {
@@ -76,8 +71,7 @@ function arrangeVotedElection(actions: ("close" | "certify")[] = [], suffix = ""
       await campus.castBallot(student, election, [["Mei Tanaka"], []]);
     }
     await campus.runSql("UPDATE participations SET voted_at = now() - random() * interval '48h'");
-    const update = { ...createIdParams(election.id), body: { body: "The debate starts at 6 PM." } };
-    await getData(account.api.POST("/elections/{id}/updates", update));
+    await campus.postUpdate(election, "The debate starts at 6 PM.", account);
     for (const action of actions) await campus.runElectionAction(election, action, account);
     return arranged;
   };

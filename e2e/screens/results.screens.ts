@@ -1,10 +1,11 @@
 import {
   buildQuestion,
+  buildYesNoQuestion,
   defineScreen,
   getTimeFromNow,
   HOUR_MS,
+  LONG_NAME,
   type Campus,
-  type Schemas,
 } from "../support";
 import { createCountedElection, repeatBallot } from "../support/counted-election";
 
@@ -20,7 +21,6 @@ const RUNOFF_BALLOTS = [
   ...repeatBallot(2),
 ];
 
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausenbergerdorff de la Cruz-Oyelaran";
 const FIRST_NAMES = ["Amara", "Daniel", "Mei", "Jonas", "Priya", "Leo", "Sofia", "Omar", "Hana"];
 const LAST_NAMES = [
   "Okafor",
@@ -36,14 +36,6 @@ const LAST_NAMES = [
 const SENATE_NAMES = LAST_NAMES.flatMap((_, offset) =>
   FIRST_NAMES.map((first, index) => `${first} ${LAST_NAMES[(index + offset) % 9]}`),
 );
-
-function buildYesNoQuestion(prompt: string): Schemas["QuestionInput"] {
-  const candidates = [
-    { name: "Yes", kind: "yes" as const },
-    { name: "No", kind: "no" as const },
-  ];
-  return { prompt, method: "single", candidates };
-}
 
 /** Returns `count` ballots whose choices depend on the voter's index. */
 function generateBallots(count: number, getChoices: (index: number) => string[][]) {

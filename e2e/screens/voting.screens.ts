@@ -1,18 +1,23 @@
+import path from "node:path";
+
 import type { Page } from "@playwright/test";
+
+import { REPOSITORY_ROOT } from "@/dev/support/settings";
 
 import {
   buildQuestion,
-  type Campus,
-  createIdParams,
+  buildYesNoQuestion,
   defineScreen,
-  getData,
+  expect,
   getTimeFromNow,
   HOUR_MS,
+  LONG_NAME,
+  type Campus,
+  type ElectionOptions,
   type Schemas,
 } from "../support";
 import { getButton } from "../support/steps";
 
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh 李明 🎓";
 const LONG_TEXT =
   "Every student deserves a campus that listens, and I will publish each vote I cast. ".repeat(6);
 
@@ -40,13 +45,7 @@ const SENATORS = buildQuestion("multiple", [], {
   }),
 });
 
-const FEE = buildQuestion("single", [], {
-  prompt: "Raise the activity fee by $5?",
-  candidates: [
-    { name: "Yes", kind: "yes" },
-    { name: "No", kind: "no" },
-  ],
-});
+const FEE = buildYesNoQuestion();
 
 const RULES = `## Who can vote
 Every enrolled student has **one** ballot.
@@ -85,7 +84,7 @@ const LONG_ELECTION = {
   ],
 };
 
-function arrangeElection(options: Parameters<Campus["createElection"]>[0], subpath = "") {
+function arrangeElection(options: ElectionOptions, subpath = "") {
   return async (campus: Campus) => {
     const account = await campus.createStudent();
     const election = await campus.createElection(options);
@@ -102,6 +101,23 @@ function arrangeVotedElection(subpath: string) {
 }
 
 const arrangeBallot = arrangeElection(STUDENT_GOVERNMENT, "/ballot");
+
+/** Gives the first candidate for President a photo. */
+function arrangeElectionWithPhoto(subpath = "") {
+  return async (campus: Campus) => {
+    const photoId = await campus.uploadPhoto(path.join(REPOSITORY_ROOT, "assets/icon.png"));
+    const [first, ...others] = PRESIDENT.candidates!;
+    const questions = [{ ...PRESIDENT, candidates: [{ ...first, photoId }, ...others] }];
+    return arrangeElection({ questions }, subpath)(campus);
+  };
+}
+
+function waitForPhoto(page: Page) {
+  return expect(page.locator("img[alt='Amara Okafor']").last()).not.toHaveJSProperty(
+    "naturalWidth",
+    0,
+  );
+}
 
 async function answerRankedQuestion(page: Page) {
   await getButton(page, "Rank Mei Tanaka").click();
@@ -158,13 +174,7 @@ defineScreen({
   name: "election-detail",
   async arrange(campus) {
     const arranged = await arrangeElection(STUDENT_GOVERNMENT)(campus);
-    const body = { body: "The candidate debate moves to the Main Hall." };
-    await getData(
-      campus.admin.api.POST("/elections/{id}/updates", {
-        ...createIdParams(arranged.election.id),
-        body,
-      }),
-    );
+    await campus.postUpdate(arranged.election);
     return arranged;
   },
   readyText: "All students can vote",
@@ -194,6 +204,23 @@ defineScreen({
   arrange: arrangeElection(STUDENT_GOVERNMENT),
   navigate: (page) => page.getByRole("button", { name: "Amara Okafor" }).click(),
   readyText: "Running for",
+});
+
+defineScreen({
+  name: "candidate-detail-photo",
+  arrange: arrangeElectionWithPhoto(),
+  async navigate(page) {
+    await page.getByRole("button", { name: "Amara Okafor" }).click();
+    await waitForPhoto(page);
+  },
+  readyText: "Running for",
+});
+
+defineScreen({
+  name: "ballot-photo",
+  arrange: arrangeElectionWithPhoto("/ballot"),
+  navigate: waitForPhoto,
+  readyText: "Not ranked",
 });
 
 defineScreen({

@@ -1,7 +1,5 @@
 import { expect } from "@playwright/test";
 
-import { createIdParams, getData } from "@/dev/support/api";
-
 import { HOUR_MS } from "./builders";
 import type { Campus } from "./campus";
 import type { OpenOptions, Phone } from "./phone";
@@ -30,15 +28,6 @@ export function moveToLastHour(campus: Campus, election: { id: string }) {
      WHERE id = $1`,
     [election.id, new Date(Date.now() - 48 * HOUR_MS)],
   );
-}
-
-export function postUpdate(
-  campus: Campus,
-  election: { id: string },
-  body = "The candidate debate moves to the Main Hall.",
-) {
-  const params = createIdParams(election.id);
-  return getData(campus.admin.api.POST("/elections/{id}/updates", { ...params, body: { body } }));
 }
 
 export async function getDisplayedTitles(phone: Phone) {

@@ -2,6 +2,8 @@ import type { Schemas } from "@/dev/support/api";
 
 export const HOUR_MS = 3_600_000;
 
+export const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh 李明 🎓";
+
 export const PROFILE_OPTIONS = {
   classYear: ["2027", "2028", "2029"],
   department: ["Biology", "History"],
@@ -25,6 +27,16 @@ export function buildQuestion(
     candidates: candidateNames.map((name) => ({ name, statement: `Statement by ${name}.` })),
     ...overrides,
   };
+}
+
+export function buildYesNoQuestion(prompt = "Raise the activity fee by $5?") {
+  return buildQuestion("single", [], {
+    prompt,
+    candidates: [
+      { name: "Yes", kind: "yes" },
+      { name: "No", kind: "no" },
+    ],
+  });
 }
 
 export function buildElection(

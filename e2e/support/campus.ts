@@ -1,4 +1,5 @@
 import type { ChildProcess } from "node:child_process";
+import { openAsBlob } from "node:fs";
 
 import { type Account, createIdParams, getData, type Schemas, signIn } from "@/dev/support/api";
 import { runSql, setElectionTimes } from "@/dev/support/database";
@@ -11,7 +12,7 @@ import { buildAnswers, buildElection, PROFILE_OPTIONS } from "./builders";
 
 type StudentOptions = Partial<Schemas["ProfileInput"]> & { email?: string };
 
-type ElectionOptions = Partial<Schemas["ElectionInput"]> & {
+export type ElectionOptions = Partial<Schemas["ElectionInput"]> & {
   /** The default is "open". */
   status?: Schemas["ElectionStatus"];
   /** The default is `campus.admin`. */
@@ -120,6 +121,23 @@ export class Campus {
       body,
     });
     return (await getData(request)).receiptCode;
+  }
+
+  postUpdate(
+    election: { id: string },
+    body = "The candidate debate moves to the Main Hall.",
+    officer = this.admin,
+  ) {
+    const params = createIdParams(election.id);
+    return getData(officer.api.POST("/elections/{id}/updates", { ...params, body: { body } }));
+  }
+
+  /** Returns the photo's id. */
+  async uploadPhoto(filePath: string) {
+    const body = new FormData();
+    body.append("file", await openAsBlob(filePath));
+    const request = this.admin.api.POST("/photos", { body: body as never });
+    return (await getData(request)).id;
   }
 
   setElectionTimes(election: { id: string }, times: { startsAt?: Date; endsAt?: Date }) {

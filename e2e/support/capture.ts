@@ -4,6 +4,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
 import { type ColorScheme, PALETTES } from "@/constants/colors";
+import { BAR_MAX_FONT_SCALE } from "@/constants/layout";
 import { REPOSITORY_ROOT } from "@/dev/support/settings";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots");
@@ -50,21 +51,25 @@ async function expandViewport(page: Page) {
   await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
 }
 
-/** Doubles text as a phone's setting does, which leaves icons and tab bar labels alone. */
+/**
+ * Doubles text as a phone's setting does, which leaves icons and tab bar labels alone. The preview
+ * drops `maxFontSizeMultiplier`, so this applies the cap of a screen's one-line title itself.
+ */
 async function doubleTextSize(page: Page) {
-  await page.evaluate(() => {
+  await page.evaluate((titleScale) => {
     const texts = [...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea")]
       .filter((element) => !element.closest("a[role=tab]"))
       .map((element) => {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontFamily, fontSize, lineHeight };
+        const { fontFamily, fontSize, lineHeight, whiteSpace } = getComputedStyle(element);
+        const scale = element.role === "heading" && whiteSpace === "nowrap" ? titleScale : 2;
+        return { element, fontFamily, fontSize, lineHeight, scale };
       })
       .filter(({ fontFamily }) => !/ionicons/i.test(fontFamily));
-    for (const { element, fontSize, lineHeight } of texts) {
-      element.style.fontSize = `calc(2 * ${fontSize})`;
-      element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    for (const { element, fontSize, lineHeight, scale } of texts) {
+      element.style.fontSize = `calc(${scale} * ${fontSize})`;
+      element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
     }
-  });
+  }, BAR_MAX_FONT_SCALE);
 }
 
 /** Returns each text that crosses the screen's side, unless it is in a horizontal scroll view. */

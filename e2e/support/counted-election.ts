@@ -1,9 +1,9 @@
-import type { Campus } from "./campus";
+import type { Campus, ElectionOptions } from "./campus";
 
 /** One entry a voter: the candidate names for each question, as `buildAnswers` takes them. */
 type Ballots = string[][][];
 
-type Options = NonNullable<Parameters<Campus["createElection"]>[0]> & {
+type Options = ElectionOptions & {
   ballots: Ballots;
   /** The default is "closed". */
   status?: "open" | "closed" | "certified";

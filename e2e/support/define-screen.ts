@@ -7,6 +7,7 @@ import type { Campus } from "./campus";
 import { captureVariants } from "./capture";
 import { expect, test } from "./fixtures";
 import type { OpenOptions, Phone } from "./phone";
+import { getVisibleText } from "./steps";
 
 interface Screen<Arranged extends OpenOptions> {
   /** The start of each file name, such as "election-detail" or "elections-empty". */
@@ -22,10 +23,6 @@ interface Screen<Arranged extends OpenOptions> {
    * too, so `navigate` must not depend on its response.
    */
   dataRoute?: keyof paths;
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
 }
 
 function getSkeletons(page: Page) {

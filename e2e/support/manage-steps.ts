@@ -2,15 +2,9 @@ import { expect, type Page } from "@playwright/test";
 
 import { type Account, createIdParams, getData } from "@/dev/support/api";
 
-import type { Campus } from "./campus";
+import type { Campus, ElectionOptions } from "./campus";
 import type { Phone } from "./phone";
 import { getButton } from "./steps";
-
-type ElectionOptions = Parameters<Campus["createElection"]>[0];
-
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
 
 export function getTextbox(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });

@@ -6,6 +6,10 @@ export function getButton(page: Page, name: string) {
   return page.getByRole("button", { name, exact: true });
 }
 
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
 export async function requestSignInCode(page: Page, email: string) {
   await page.getByLabel("University e-mail").fill(email);
   await getButton(page, "Send code").click();

@@ -4,18 +4,12 @@ import { restoreState } from "@/api/restore-state";
 import { saveDraft, useBallotDraftStore } from "@/store/ballot-drafts";
 import { endSession } from "@/store/session";
 import { buildUser, mockApi, services, signInUser, TestProviders } from "@/test";
-import { buildElection } from "@/test/election-builders";
+import { buildDraft, buildElection } from "@/test/election-builders";
 
 import { useBallotDraft, useDraftCleanup } from "./use-ballot-draft";
 
 const election = buildElection();
-const draft = {
-  userId: buildUser().id,
-  electionId: election.id,
-  endsAt: election.endsAt,
-  answers: { "question-single": { choices: ["id-Amara"], abstain: false } },
-  hasUnansweredSubmission: false,
-};
+const draft = buildDraft(election);
 
 function getDrafts() {
   return useBallotDraftStore.getState().drafts;

@@ -1,10 +1,10 @@
 import type { Href } from "expo-router";
 
 import { useElectionEditor } from "@/hooks/use-election-editor";
+import { insertItem } from "@/lib/array";
 import {
   createCandidateValues,
   getInsertionIndex,
-  insertItem,
   type CandidateValues,
 } from "@/lib/election-form";
 

@@ -1,4 +1,5 @@
 import type { Candidate, Question, Schemas } from "@/api/types";
+import { insertItem } from "@/lib/array";
 
 export interface DraftAnswer {
   /** Candidate ids, in order of preference for a ranked question. */
@@ -34,7 +35,7 @@ export function moveChoice(
   toIndex: number,
 ): string[] {
   const others = choices.filter((choice) => choice !== candidateId);
-  return [...others.slice(0, toIndex), candidateId, ...others.slice(toIndex)];
+  return insertItem(others, toIndex, candidateId);
 }
 
 /** Returns the index of the first unanswered question, or the question count if there is none. */

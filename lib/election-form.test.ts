@@ -1,10 +1,10 @@
+import { moveItem } from "@/lib/array";
 import { buildCandidate, buildElection, buildQuestion } from "@/test/election-builders";
 
 import {
   createCandidateValues,
   createElectionValues,
   getInsertionIndex,
-  moveItem,
   toElectionInput,
   toElectionValues,
 } from "./election-form";

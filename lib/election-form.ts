@@ -186,13 +186,3 @@ export function isBlankQuestion({ prompt, candidates }: QuestionValues): boolean
 export function getInsertionIndex(candidates: readonly CandidateValues[]): number {
   return candidates.filter(({ kind }) => kind !== "reopenNominations").length;
 }
-
-export function insertItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
-}
-
-export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
-  const moved = [...items];
-  moved.splice(toIndex, 0, ...moved.splice(fromIndex, 1));
-  return moved;
-}

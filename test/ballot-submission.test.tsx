@@ -1,7 +1,16 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Clipboard from "expo-clipboard";
+import * as Haptics from "expo-haptics";
 
 import { useConnectionStore } from "@/store/connection";
-import { failWithNetworkError, getRequests, mockApi, respondWithError, services } from "@/test";
+import {
+  CODE_SENT,
+  failWithNetworkError,
+  getRequests,
+  mockApi,
+  respondWithError,
+  services,
+} from "@/test";
 import {
   BALLOT_ROUTE,
   mockStoredBallot,
@@ -10,7 +19,11 @@ import {
   RECEIPT_CODE,
 } from "@/test/ballot";
 
-const CODE_SENT = { email: "jlee@example.edu", resendAfterSeconds: 30, expiresInSeconds: 600 };
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(),
+}));
 
 function respondAlreadyVoted() {
   mockStoredBallot();
@@ -38,6 +51,30 @@ it("shows the receipt code after a biometric confirmation", async () => {
 
   expect(await screen.findByText("7KQ4 M9XD")).toBeOnTheScreen();
   expect(services.biometrics.authenticate).toHaveBeenCalledTimes(1);
+});
+
+it("plays the success haptic once the ballot is stored", async () => {
+  await pressControl("Submit ballot");
+
+  await screen.findByText("You voted");
+  expect(Haptics.notificationAsync).toHaveBeenLastCalledWith("success");
+});
+
+it("copies the receipt code", async () => {
+  await pressControl("Submit ballot");
+
+  await pressControl("Copy receipt code");
+
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith(RECEIPT_CODE);
+});
+
+it("shows the server's message when it refuses the ballot", async () => {
+  const message = "Voting has closed.";
+  mockApi({ [BALLOT_ROUTE]: respondWithError(409, { code: "election_closed", message }) });
+
+  await pressControl("Submit ballot");
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 it("erases the draft once the ballot is stored", async () => {

@@ -23,6 +23,12 @@ export const CONFIG: Schemas["CampusConfig"] = {
   },
 };
 
+export const CODE_SENT = {
+  email: "jlee@example.edu",
+  resendAfterSeconds: 30,
+  expiresInSeconds: 600,
+};
+
 export function buildUser(overrides: Partial<Schemas["User"]> = {}): Schemas["User"] {
   return {
     id: "00000000-0000-4000-8000-000000000001",

@@ -1,6 +1,8 @@
 import type { Candidate, Election, Question, Schemas } from "@/api/types";
+import { DAY_MS } from "@/lib/time";
+import type { BallotDraft } from "@/store/ballot-drafts";
 
-const DAY_MS = 86_400_000;
+import { buildUser } from "./builders";
 
 export function buildCandidate(name: string, overrides: Partial<Candidate> = {}): Candidate {
   return {
@@ -62,6 +64,17 @@ export function buildElection(overrides: Partial<Election> = {}): Election {
     createdBy: "officer-1",
     updatedAt: "2026-09-01T12:00:00Z",
     ...overrides,
+  };
+}
+
+/** The default user's choice of Amara in the default question. */
+export function buildDraft(election: Election): BallotDraft {
+  return {
+    userId: buildUser().id,
+    electionId: election.id,
+    endsAt: election.endsAt,
+    answers: { "question-single": { choices: ["id-Amara"], abstain: false } },
+    hasUnansweredSubmission: false,
   };
 }
 

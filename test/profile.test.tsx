@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Switch } from "react-native";
 
+import { saveDraft } from "@/store/ballot-drafts";
 import { getSessionToken } from "@/store/session";
 import { updateSettings, useSettingsStore } from "@/store/settings";
 import { buildUser, getRequests, mockApi, renderApp, respondWithError, services } from "@/test";
+import { buildDraft, buildElection } from "@/test/election-builders";
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
@@ -80,6 +82,12 @@ describe("Edit profile", () => {
     await screen.findByRole("heading", { name: "Jo Lee" });
   });
 
+  it("says that an edit changes no eligibility in an open election", async () => {
+    renderApp("/account/edit");
+
+    expect(await screen.findByText(/doesn't change your eligibility/)).toBeOnTheScreen();
+  });
+
   it("asks before discarding an edit", async () => {
     renderApp("/profile");
     await pressButton(/Edit profile/);
@@ -141,4 +149,17 @@ it("keeps the session and shows the reason when deleting the account is refused"
 
   await screen.findByText(message);
   expect(getSessionToken()).toBeDefined();
+});
+
+it("erases the ballot draft when the account is deleted", async () => {
+  const election = buildElection();
+  mockApi({ "DELETE /me": null, "GET /elections/{id}": election });
+  renderApp("/profile");
+  await pressButton(/Delete account/);
+  act(() => saveDraft(buildDraft(election)));
+
+  await pressButton("Delete my account");
+
+  await screen.findByRole("button", { name: "Send code" });
+  expect(services.encryptedStorage.getItem("ballot-drafts")).not.toContain("id-Amara");
 });

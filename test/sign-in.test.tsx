@@ -1,9 +1,7 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
-import { buildUser, getRequests, mockApi, renderApp, respondWithError } from "@/test";
+import { buildUser, CODE_SENT, getRequests, mockApi, renderApp, respondWithError } from "@/test";
 import { buildElection } from "@/test/election-builders";
-
-const CODE_SENT = { email: "jlee@example.edu", resendAfterSeconds: 30, expiresInSeconds: 600 };
 
 function mockAccount(user = buildUser()) {
   mockApi({ "POST /auth/verify": { token: "token", user }, "GET /me": user });
@@ -46,6 +44,18 @@ it.each(["wrong_code", "code_expired"])("shows the error %s and clears the field
 
   expect(await screen.findByText("That code won't do.")).toBeOnTheScreen();
   expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+});
+
+it("names the other address when the student already has an account on another domain", async () => {
+  const message = "There's already an account for jlee@student.example.edu.";
+  mockApi({
+    "POST /auth/verify": respondWithError(409, { code: "other_address_registered", message }),
+  });
+  await requestCode();
+
+  await enterCode("123456");
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 it("disables resending during the cooldown", async () => {

@@ -9,7 +9,7 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useSheet } from "@/hooks/use-sheet";
-import { moveItem } from "@/lib/election-form";
+import { moveItem } from "@/lib/array";
 import { announceMessage, playHaptic } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 

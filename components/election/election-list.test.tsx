@@ -22,6 +22,18 @@ function pullToRefresh() {
   return act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
+it.each([
+  ["Eligible", { isEligible: true }],
+  ["Not eligible", { isEligible: false }],
+  ["Voted", { hasVoted: true }],
+])("shows the badge %s on a card", async (label, overrides) => {
+  mockApi({ "GET /elections": buildElectionPage([buildElection(overrides)]) });
+
+  renderWithProviders(<ElectionList />);
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
 it("says how many elections await the user's vote", async () => {
   await renderLoadedList();
 

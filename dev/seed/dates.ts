@@ -1,6 +1,8 @@
 // The API stamps everything with the present, so these statements move dates into the past. They
 // are the seed's only SQL.
 
+import { escapeLiteral } from "pg";
+
 import { runSql } from "../support/database";
 import { CAMPUS_TIME_ZONE } from "../support/settings";
 
@@ -59,11 +61,17 @@ const MOVE_OPENING_SQL = `
 const MOVE_CLOSE_SQL = `
   WITH moved_election AS (
     UPDATE elections SET ends_at = $2, counted_at = $2 WHERE id = $1
-  ), moved_certification AS (
-    UPDATE certifications SET certified_at = $2::timestamptz + interval '17 hours'
-    WHERE election_id = $1
   )
   UPDATE alerts SET created_at = $2 WHERE election_id = $1 AND created_at > $2`;
+
+/** One transaction, so the trigger is never seen disabled. Several statements take no parameters. */
+function buildMoveCertificationSql(electionId: string): string {
+  return `
+    ALTER TABLE certifications DISABLE TRIGGER certifications_are_immutable;
+    UPDATE certifications SET certified_at = ends_at + interval '17 hours'
+    FROM elections WHERE id = election_id AND id = ${escapeLiteral(electionId)};
+    ALTER TABLE certifications ENABLE TRIGGER certifications_are_immutable`;
+}
 
 export async function backdateVoting(
   databaseUrl: string,
@@ -81,4 +89,5 @@ export async function backdateClose(
   end: Date,
 ): Promise<void> {
   await runSql(databaseUrl, MOVE_CLOSE_SQL, [electionId, end]);
+  await runSql(databaseUrl, buildMoveCertificationSql(electionId));
 }

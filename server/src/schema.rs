@@ -143,6 +143,8 @@ diesel::table! {
         purpose -> Text,
         code_hash -> Nullable<Bytea>,
         code_expires_at -> Nullable<Timestamptz>,
+        pending_code_hash -> Nullable<Bytea>,
+        pending_code_expires_at -> Nullable<Timestamptz>,
         code_failure_count -> Int4,
         requested_at -> Nullable<Timestamptz>,
         failure_count -> Int4,
@@ -158,6 +160,14 @@ diesel::table! {
         lot_seed -> Nullable<Text>,
         turnout_breakdown -> Jsonb,
         csv -> Text,
+    }
+}
+
+diesel::table! {
+    former_option_values (kind, lowercase_value) {
+        kind -> Text,
+        lowercase_value -> Text,
+        option_id -> Uuid,
     }
 }
 
@@ -184,6 +194,7 @@ diesel::table! {
         user_id -> Uuid,
         receipt_code -> Text,
         voted_at -> Timestamptz,
+        successor_id -> Nullable<Uuid>,
     }
 }
 
@@ -220,7 +231,6 @@ diesel::table! {
     photos (id) {
         id -> Uuid,
         jpeg -> Bytea,
-        uploaded_by -> Uuid,
         created_at -> Timestamptz,
     }
 }
@@ -297,6 +307,7 @@ diesel::table! {
         election_id -> Uuid,
         voter_key -> Bytea,
         user_id -> Uuid,
+        kind -> Text,
     }
 }
 
@@ -309,6 +320,7 @@ diesel::table! {
         class_year -> Nullable<Int4>,
         department -> Nullable<Text>,
         residence_hall -> Nullable<Text>,
+        own_is_eligible -> Nullable<Bool>,
     }
 }
 
@@ -326,10 +338,10 @@ diesel::joinable!(election_officers -> users (user_id));
 diesel::joinable!(election_updates -> elections (election_id));
 diesel::joinable!(elections -> users (created_by));
 diesel::joinable!(final_results -> elections (election_id));
+diesel::joinable!(former_option_values -> profile_options (option_id));
 diesel::joinable!(live_results -> elections (election_id));
 diesel::joinable!(passkey_challenges -> users (user_id));
 diesel::joinable!(passkeys -> users (user_id));
-diesel::joinable!(photos -> users (uploaded_by));
 diesel::joinable!(questions -> elections (election_id));
 diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(turnout_shards -> elections (election_id));
@@ -352,6 +364,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     elections,
     email_codes,
     final_results,
+    former_option_values,
     live_results,
     notifications,
     participations,

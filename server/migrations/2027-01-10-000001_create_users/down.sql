@@ -1,1 +1,1 @@
-DROP TABLE roster, sessions, users, profile_options, allowed_domains;
+DROP TABLE roster, sessions, users, former_option_values, profile_options, allowed_domains;

@@ -10,6 +10,14 @@ CREATE TABLE profile_options (
 );
 CREATE UNIQUE INDEX profile_options_value_key ON profile_options (kind, lower(value));
 
+-- The values that an option had before a rename. A roster or an editor can still send them.
+CREATE TABLE former_option_values (
+    kind text NOT NULL,
+    lowercase_value text NOT NULL,
+    option_id uuid NOT NULL REFERENCES profile_options ON DELETE CASCADE,
+    PRIMARY KEY (kind, lowercase_value)
+);
+
 -- A row precedes the first sign-in (email_verified_at is null) for a student on the roster and for
 -- an administrator named on the command line. A deleted user keeps only the id.
 CREATE TABLE users (

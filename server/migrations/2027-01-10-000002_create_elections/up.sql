@@ -1,7 +1,6 @@
 CREATE TABLE photos (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     jpeg bytea NOT NULL,
-    uploaded_by uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL DEFAULT now()
 );
 

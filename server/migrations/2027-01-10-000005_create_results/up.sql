@@ -36,7 +36,5 @@ CREATE TRIGGER final_results_are_immutable BEFORE UPDATE OR DELETE OR TRUNCATE O
     FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER ballot_exports_are_immutable BEFORE UPDATE OR DELETE OR TRUNCATE ON ballot_exports
     FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
-CREATE TRIGGER certified_evidence_is_immutable
-    BEFORE UPDATE OF election_id, certified_by, participation_count, ballot_count, digest
-    OR DELETE OR TRUNCATE ON certifications
+CREATE TRIGGER certifications_are_immutable BEFORE UPDATE OR DELETE OR TRUNCATE ON certifications
     FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();

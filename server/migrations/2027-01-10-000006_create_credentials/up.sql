@@ -4,6 +4,9 @@ CREATE TABLE email_codes (
     purpose text NOT NULL CHECK (purpose IN ('signIn', 'confirmation')),
     code_hash bytea,
     code_expires_at timestamptz,
+    -- The newest code, from its request until its mail is known to be sent.
+    pending_code_hash bytea,
+    pending_code_expires_at timestamptz,
     code_failure_count integer NOT NULL DEFAULT 0,
     -- Null when the last mail could not be sent.
     requested_at timestamptz,

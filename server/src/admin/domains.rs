@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::Admin;
-use crate::db::locks::{Lock, lock_exclusive, lock_shared};
+use crate::db::locks::{Lock, lock_exclusive};
 use crate::elections::current::run_due_transitions;
 use crate::elections::roll::record_tombstones;
 use crate::error::{ApiError, ApiResult};
@@ -108,8 +108,8 @@ async fn remove_domain(
     let domain = parse_domain(&domain).ok_or_else(ApiError::not_found)?;
     run_due_transitions(&state).await?;
     state
-        .run_transaction(move |connection, state| {
-            lock_shared(connection, Lock::VoterRolls)?;
+        .run_roll_transaction(move |connection, state| {
+            lock_exclusive(connection, Lock::VoterRolls)?;
             lock_exclusive(connection, Lock::Administration)?;
             let domains = load_domains(connection)?;
             if !domains.contains(&domain) {
@@ -119,7 +119,7 @@ async fn remove_domain(
                 let message = "This is the only domain. Add another before you remove it.";
                 return Err(ApiError::conflict("last_domain", message));
             }
-            // The local parts of this domain become free to register on the others.
+            // The local parts and student IDs of this domain become free to register on the others.
             let user_ids = users::table
                 .filter(users::email.like(format!("%@{domain}")))
                 .select(users::id)

@@ -61,6 +61,8 @@ impl CodeKey {
 struct CodeState {
     code_hash: Option<Vec<u8>>,
     code_expires_at: Option<DateTime<Utc>>,
+    pending_code_hash: Option<Vec<u8>>,
+    pending_code_expires_at: Option<DateTime<Utc>>,
     code_failure_count: i32,
     requested_at: Option<DateTime<Utc>>,
     failure_count: i32,
@@ -83,9 +85,28 @@ impl CodeState {
         }
     }
 
-    fn has_valid_code(&self, now: DateTime<Utc>) -> bool {
-        self.code_expires_at.is_some_and(|time| time > now)
-            && self.code_failure_count < MAX_FAILURES_PER_CODE
+    fn get_valid_hashes(&self, now: DateTime<Utc>) -> Vec<&Vec<u8>> {
+        if self.code_failure_count >= MAX_FAILURES_PER_CODE {
+            return Vec::new();
+        }
+        [
+            (&self.code_hash, self.code_expires_at),
+            (&self.pending_code_hash, self.pending_code_expires_at),
+        ]
+        .into_iter()
+        .filter(|(_, expires_at)| expires_at.is_some_and(|time| time > now))
+        .filter_map(|(hash, _)| hash.as_ref())
+        .collect()
+    }
+
+    fn record_request(&mut self, code_hash: Vec<u8>, now: DateTime<Utc>) {
+        if self.get_valid_hashes(now).is_empty() {
+            self.code_hash = None;
+            self.code_failure_count = 0;
+        }
+        self.pending_code_hash = Some(code_hash);
+        self.pending_code_expires_at = Some(now + CODE_LIFETIME);
+        self.requested_at = Some(now);
     }
 
     fn record_failure(&mut self, now: DateTime<Utc>) {
@@ -122,9 +143,49 @@ fn create_expired_error() -> ApiError {
         .with_field("code")
 }
 
-/// Refuses a request during a cooldown or a lockout. Call it in a transaction, before [`send_code`].
-pub fn start_cooldown(connection: &mut PgConnection, key: &CodeKey) -> ApiResult<()> {
-    let code_state: CodeState = diesel::insert_into(email_codes::table)
+/// Mails a new code to the key that `load_key` returns, and returns its address.
+///
+/// The code is stored first, so that it works whatever fails after the mail has left. It replaces the
+/// previous code only once the mail is sent. No database connection is held while sending.
+pub async fn send_code(
+    state: &SharedState,
+    load_key: impl FnOnce(&mut PgConnection) -> ApiResult<CodeKey> + Send + 'static,
+) -> ApiResult<EmailAddress> {
+    let (key, code_hash, message) = state
+        .run_transaction(|connection, state| {
+            let key = load_key(connection)?;
+            let code = format!("{:06}", rand::random_range(0..1_000_000));
+            let code_hash = key.hash_code(&state.code_hasher, &code);
+            store_pending_code(connection, &key, code_hash.clone())?;
+            let message = build_code_mail(&state.config, &key.email, key.purpose, &code)
+                .map_err(ApiError::internal)?;
+            Ok((key, code_hash, message))
+        })
+        .await?;
+    let email = key.email.clone();
+
+    let delivery = state.mailer.send_message(message).await;
+    let is_sent = delivery.is_ok();
+    let update = state.run_query(move |connection, _| {
+        if is_sent {
+            promote_pending_code(connection, &key, &code_hash)
+        } else {
+            cancel_cooldown(connection, &key)
+        }
+    });
+    if let Err(error) = update.await {
+        tracing::error!(is_sent, %error, "cannot update email_codes after a delivery");
+    }
+    delivery.map(|()| email)
+}
+
+/// Starts a cooldown. Refuses a request during a cooldown or a lockout.
+fn store_pending_code(
+    connection: &mut PgConnection,
+    key: &CodeKey,
+    code_hash: Vec<u8>,
+) -> ApiResult<()> {
+    let mut code_state: CodeState = diesel::insert_into(email_codes::table)
         .values((
             email_codes::email.eq(key.email.as_str()),
             email_codes::purpose.eq(key.purpose),
@@ -138,33 +199,25 @@ pub fn start_cooldown(connection: &mut PgConnection, key: &CodeKey) -> ApiResult
     let now = get_database_time(connection)?;
     code_state.require_no_lockout(now)?;
     code_state.require_no_cooldown(now)?;
+    code_state.record_request(code_hash, now);
     diesel::update(email_codes::table.find(key.get_primary_key()))
-        .set(email_codes::requested_at.eq(now))
+        .set(&code_state)
         .execute(connection)?;
     Ok(())
 }
 
-/// Mails a new code, which replaces the previous one. If the mail cannot be sent, the previous code
-/// stays valid and the cooldown is cancelled. No database connection is held while sending.
-pub async fn send_code(state: &SharedState, key: CodeKey) -> ApiResult<()> {
-    let code = format!("{:06}", rand::random_range(0..1_000_000));
-    let message = build_code_mail(&state.config, &key.email, key.purpose, &code)
-        .map_err(ApiError::internal)?;
-    let delivery = state.mailer.send_message(message).await;
-    state
-        .run_query(move |connection, state| match delivery {
-            Ok(()) => store_code(connection, &key, key.hash_code(&state.code_hasher, &code)),
-            Err(error) => cancel_cooldown(connection, &key).and(Err(error)),
-        })
-        .await
-}
-
-fn store_code(connection: &mut PgConnection, key: &CodeKey, code_hash: Vec<u8>) -> ApiResult<()> {
-    let expires_at = get_database_time(connection)? + CODE_LIFETIME;
+fn promote_pending_code(
+    connection: &mut PgConnection,
+    key: &CodeKey,
+    code_hash: &[u8],
+) -> ApiResult<()> {
     diesel::update(email_codes::table.find(key.get_primary_key()))
+        .filter(email_codes::pending_code_hash.eq(code_hash))
         .set((
-            email_codes::code_hash.eq(code_hash),
-            email_codes::code_expires_at.eq(expires_at),
+            email_codes::code_hash.eq(email_codes::pending_code_hash),
+            email_codes::code_expires_at.eq(email_codes::pending_code_expires_at),
+            email_codes::pending_code_hash.eq(None::<Vec<u8>>),
+            email_codes::pending_code_expires_at.eq(None::<DateTime<Utc>>),
             email_codes::code_failure_count.eq(0),
         ))
         .execute(connection)?;
@@ -198,10 +251,11 @@ pub fn consume_code(
             .ok_or_else(create_expired_error)?;
         let now = get_database_time(connection)?;
         code_state.require_no_lockout(now)?;
-        if !code_state.has_valid_code(now) {
+        let valid_hashes = code_state.get_valid_hashes(now);
+        if valid_hashes.is_empty() {
             return Err(create_expired_error());
         }
-        if code_state.code_hash == Some(code_hash) {
+        if valid_hashes.contains(&&code_hash) {
             diesel::delete(row).execute(connection)?;
             return Ok(true);
         }
@@ -218,10 +272,15 @@ pub fn consume_code(
 
 /// Deletes the rows that hold neither a valid code nor a limit that still applies.
 pub fn delete_expired_codes(connection: &mut PgConnection) -> QueryResult<usize> {
-    use email_codes::{code_expires_at, failed_at, requested_at};
+    use email_codes::{code_expires_at, failed_at, pending_code_expires_at, requested_at};
     let now = get_database_time(connection)?;
     let expired_rows = email_codes::table
         .filter(code_expires_at.is_null().or(code_expires_at.lt(now)))
+        .filter(
+            pending_code_expires_at
+                .is_null()
+                .or(pending_code_expires_at.lt(now)),
+        )
         .filter(
             requested_at
                 .is_null()

@@ -9,9 +9,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::admission::{admit_user, require_admission};
-use super::code::{
-    CODE_LIFETIME, CodeKey, CodePurpose, RESEND_COOLDOWN, consume_code, send_code, start_cooldown,
-};
+use super::code::{CODE_LIFETIME, CodeKey, CodePurpose, RESEND_COOLDOWN, consume_code, send_code};
 use super::current_user::CurrentUser;
 use super::session::{Session, delete_session, start_session};
 use crate::error::{ApiError, ApiResult};
@@ -69,16 +67,12 @@ async fn request_sign_in_code(
     request: Json<CodeRequest>,
 ) -> ApiResult<Json<CodeSent>> {
     let key = parse_sign_in_key(&request.email)?;
-    let key = state
-        .run_transaction(move |connection, _| {
-            require_admission(connection, &key.email)?;
-            start_cooldown(connection, &key)?;
-            Ok(key)
-        })
-        .await?;
-    let response = CodeSent::new(&key.email);
-    send_code(&state, key).await?;
-    Ok(Json(response))
+    let email = send_code(&state, move |connection| {
+        require_admission(connection, &key.email)?;
+        Ok(key)
+    })
+    .await?;
+    Ok(Json(CodeSent::new(&email)))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -96,7 +90,7 @@ async fn verify_sign_in_code(
 ) -> ApiResult<Json<Session>> {
     let key = parse_sign_in_key(&request.email)?;
     state
-        .run_query(move |connection, state| {
+        .run_roll_query(move |connection, state| {
             consume_code(connection, &state.code_hasher, &key, &request.code)?;
             connection.transaction(|connection| {
                 let user_id = admit_user(connection, &key.email)?;
@@ -132,16 +126,11 @@ async fn request_confirmation_code(
     state: SharedState,
     user: CurrentUser,
 ) -> ApiResult<Json<CodeSent>> {
-    let key = state
-        .run_transaction(move |connection, _| {
-            let key = load_confirmation_key(connection, user.id)?;
-            start_cooldown(connection, &key)?;
-            Ok(key)
-        })
-        .await?;
-    let response = CodeSent::new(&key.email);
-    send_code(&state, key).await?;
-    Ok(Json(response))
+    let email = send_code(&state, move |connection| {
+        load_confirmation_key(connection, user.id)
+    })
+    .await?;
+    Ok(Json(CodeSent::new(&email)))
 }
 
 #[derive(Deserialize, ToSchema)]

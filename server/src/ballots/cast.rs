@@ -118,7 +118,8 @@ fn store_ballot(
     let receipt_code = generate_receipt_code();
     let inserted_count = Statement::new(format!(
         "WITH participation AS (
-             INSERT INTO participations (election_id, user_id, receipt_code) VALUES ($1, $2, $3)
+             INSERT INTO participations (election_id, user_id, receipt_code, successor_id)
+             VALUES ($1, $2, $3, nullif($5, $2))
              ON CONFLICT DO NOTHING RETURNING election_id
          ), pending_ballot AS (
              INSERT INTO pending_ballots (election_id, ciphertext) SELECT election_id, $4 FROM participation
@@ -131,6 +132,7 @@ fn store_ballot(
     .bind::<sql_types::Uuid, _>(voter.voter_id)
     .bind::<Text, _>(&receipt_code)
     .bind::<Bytea, _>(ciphertext)
+    .bind::<sql_types::Uuid, _>(user_id)
     .execute(connection)?;
     Ok(match inserted_count {
         0 => Attempt::Conflict,

@@ -1,6 +1,7 @@
 //! Casting ballots, and keeping them apart from their voters.
 //!
-//! No type that holds a choice implements `Debug`, so that none can reach a log.
+//! No type in this module that holds a choice implements `Debug`, so that a voter's choices cannot be
+//! logged by accident. The types of `tally` and `blt` do, and hold only shuffled ballots.
 
 mod answers;
 mod cast;

@@ -16,10 +16,10 @@ use crate::results::{record_final_result, record_live_tally};
 use crate::schema::{ballots, elections, pending_ballots};
 use crate::state::AppState;
 
-/// SQL shows whose ballots a batch held, and a small batch is often unanimous. So a live election
-/// waits for this many pending ballots,
+/// A live election waits for this many pending ballots. SQL shows whose ballots a batch held, and a
+/// small batch is often unanimous.
 pub const LIVE_BATCH_THRESHOLD: usize = 30;
-/// and keeps this many back, which is then the smallest size of its last batch.
+/// A live batch leaves this many ballots pending, so that the last batch is no smaller.
 const LIVE_RETAINED_COUNT: usize = 10;
 
 #[derive(Insertable)]

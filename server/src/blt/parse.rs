@@ -33,7 +33,7 @@ pub fn parse_ballot_file(bytes: &[u8]) -> Result<BallotFile, ParseError> {
     let mut lines = (1..)
         .zip(text.split(['\n', '\r']).map(str::trim))
         .filter(|(_, line)| !line.is_empty() && !line.starts_with('#'));
-    let at_line = |line_number| {
+    let create_line_error = |line_number| {
         move |reason| ParseError::InvalidLine {
             line_number,
             reason,
@@ -41,7 +41,7 @@ pub fn parse_ballot_file(bytes: &[u8]) -> Result<BallotFile, ParseError> {
     };
 
     let (line_number, header) = lines.next().ok_or(ParseError::Empty)?;
-    let (candidate_count, seats) = parse_header(header).map_err(at_line(line_number))?;
+    let (candidate_count, seats) = parse_header(header).map_err(create_line_error(line_number))?;
 
     let mut withdrawn = Vec::new();
     let mut ballots = Vec::new();
@@ -55,14 +55,15 @@ pub fn parse_ballot_file(bytes: &[u8]) -> Result<BallotFile, ParseError> {
         if ballots.is_empty() && tokens.iter().all(|token| token.starts_with('-')) {
             for token in tokens {
                 let candidate = parse_candidate(&token[1..], candidate_count);
-                withdrawn.push(candidate.map_err(at_line(line_number))?);
+                withdrawn.push(candidate.map_err(create_line_error(line_number))?);
             }
             continue;
         }
-        let ballot = parse_ballot(&tokens, candidate_count).map_err(at_line(line_number))?;
+        let ballot =
+            parse_ballot(&tokens, candidate_count).map_err(create_line_error(line_number))?;
         ballot_count = ballot_count.saturating_add(ballot.count);
         if ballot_count > MAX_BALLOTS {
-            return Err(at_line(line_number)(format!(
+            return Err(create_line_error(line_number)(format!(
                 "more than {MAX_BALLOTS} ballots"
             )));
         }

@@ -10,8 +10,9 @@ use uuid::Uuid;
 #[derive(Clone, Copy)]
 pub enum Lock {
     Migrations,
-    /// Exclusive to open or close an election, import a roster or rename a profile option; shared
-    /// to create, save or delete a profile.
+    /// Exclusive to open or close an election, import a roster, change a profile option or remove a
+    /// domain; shared to sign in by code, or to save or delete a profile. A request waits for it in
+    /// `AppState::run_roll_query` or at a transition mutex.
     VoterRolls,
     /// Exclusive to remove an administrator or an allowed domain, so that one always remains.
     Administration,

@@ -43,8 +43,8 @@ where
     .await?;
 
     let is_transition = matches!(action, ElectionAction::Open | ElectionAction::Close);
-    let _gate = match is_transition {
-        true => Some(state.transition_gates.status.lock().await),
+    let _guard = match is_transition {
+        true => Some(state.transition_mutexes.status.lock().await),
         false => None,
     };
     state

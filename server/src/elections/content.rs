@@ -1,22 +1,19 @@
 //! An election's texts, questions and candidates, which change only with its version.
 
 use std::collections::HashMap;
-use std::sync::Arc;
 
 use diesel::deserialize::FromSqlRow;
 use diesel::expression::AsExpression;
 use diesel::prelude::*;
 use diesel::sql_types::Text;
-use quick_cache::sync::Cache;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::db::impl_text_enum;
+use crate::photos::format_photo_url;
 use crate::schema::{candidates, elections, questions};
 use crate::tally;
-
-const CACHED_ELECTION_COUNT: usize = 256;
 
 #[derive(
     Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, AsExpression, FromSqlRow,
@@ -83,13 +80,14 @@ pub struct Question {
 }
 
 impl Question {
+    pub fn has_kind(&self, kind: CandidateKind) -> bool {
+        self.candidates
+            .iter()
+            .any(|candidate| candidate.kind == kind)
+    }
+
     pub fn is_yes_no(&self) -> bool {
-        let has_kind = |kind| {
-            self.candidates
-                .iter()
-                .any(|candidate| candidate.kind == kind)
-        };
-        has_kind(CandidateKind::Yes) && has_kind(CandidateKind::No)
+        self.has_kind(CandidateKind::Yes) && self.has_kind(CandidateKind::No)
     }
 }
 
@@ -145,32 +143,24 @@ impl ElectionContent {
     pub fn find_candidate(&self, candidate_id: Uuid) -> Option<(usize, usize)> {
         self.candidate_indexes.get(&candidate_id).copied()
     }
-}
 
-/// Keyed by election id and version, so an entry is never stale on any instance.
-pub struct ContentCache(Cache<(Uuid, i32), Arc<ElectionContent>>);
-
-impl Default for ContentCache {
-    fn default() -> Self {
-        Self(Cache::new(CACHED_ELECTION_COUNT))
+    /// The approximate size in memory.
+    pub(super) fn estimate_bytes(&self) -> usize {
+        let mut bytes = size_of::<Self>() + self.description.len() + self.rules.len();
+        for question in &self.questions {
+            bytes += size_of::<Question>() + question.prompt.len();
+            for candidate in &question.candidates {
+                bytes += size_of::<Candidate>() + candidate.name.len() + candidate.statement.len();
+            }
+        }
+        bytes
     }
 }
 
-impl ContentCache {
-    /// `version` must be committed, or a rollback would leave its content in the cache.
-    pub fn load(
-        &self,
-        connection: &mut PgConnection,
-        election_id: Uuid,
-        version: i32,
-    ) -> QueryResult<Arc<ElectionContent>> {
-        self.0.get_or_insert_with(&(election_id, version), || {
-            load_content(connection, election_id).map(Arc::new)
-        })
-    }
-}
-
-fn load_content(connection: &mut PgConnection, election_id: Uuid) -> QueryResult<ElectionContent> {
+pub(super) fn load_content(
+    connection: &mut PgConnection,
+    election_id: Uuid,
+) -> QueryResult<ElectionContent> {
     let (description, rules) = elections::table
         .find(election_id)
         .select((elections::description, elections::rules))
@@ -216,8 +206,4 @@ impl From<CandidateRow> for Candidate {
             photo_url: row.photo_id.map(format_photo_url),
         }
     }
-}
-
-pub fn format_photo_url(photo_id: Uuid) -> String {
-    format!("/photos/{photo_id}")
 }

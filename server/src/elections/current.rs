@@ -15,7 +15,7 @@ use crate::state::{AppState, SharedState};
 /// A large election takes seconds to open or count. Requests wait for it at these mutexes, because
 /// waiting for its advisory lock would hold every pooled connection.
 #[derive(Default)]
-pub struct TransitionGates {
+pub struct TransitionMutexes {
     pub(super) status: Mutex<()>,
     count: Mutex<()>,
 }
@@ -88,28 +88,30 @@ pub async fn run_due_transitions(state: &SharedState) -> ApiResult<()> {
 }
 
 pub(super) async fn find_due_elections(state: &SharedState) -> ApiResult<Vec<Uuid>> {
-    let rows: Vec<ElectionId> = state
-        .run_query(|connection, _| {
-            Ok(Statement::new(
-                "SELECT id FROM elections WHERE status = 'open' AND ends_at <= now()
-                 UNION ALL
-                 SELECT id FROM elections WHERE status = 'scheduled' AND starts_at <= now()",
-            )
-            .load(connection)?)
-        })
-        .await?;
+    state
+        .run_query(|connection, _| Ok(load_due_election_ids(connection)?))
+        .await
+}
+
+pub fn load_due_election_ids(connection: &mut PgConnection) -> QueryResult<Vec<Uuid>> {
+    let rows: Vec<ElectionId> = Statement::new(
+        "SELECT id FROM elections WHERE status = 'open' AND ends_at <= now()
+         UNION ALL
+         SELECT id FROM elections WHERE status = 'scheduled' AND starts_at <= now()",
+    )
+    .load(connection)?;
     Ok(rows.into_iter().map(|row| row.id).collect())
 }
 
 pub async fn run_transitions(state: &SharedState, id: Uuid) -> ApiResult<()> {
-    let _gate = state.transition_gates.status.lock().await;
+    let _guard = state.transition_mutexes.status.lock().await;
     state
         .run_query(move |connection, state| apply_due_transitions(connection, state, id))
         .await
 }
 
 pub(super) async fn run_final_count(state: &SharedState, id: Uuid) -> ApiResult<()> {
-    let _gate = state.transition_gates.count.lock().await;
+    let _guard = state.transition_mutexes.count.lock().await;
     state
         .run_transaction(move |connection, state| count_closed_election(connection, state, id))
         .await

@@ -1,5 +1,8 @@
 //! Which students an election's filters admit.
 
+use std::fmt::Display;
+use std::str::FromStr;
+
 use actix_web::post;
 use actix_web::web::{Json, Payload};
 use diesel::prelude::*;
@@ -11,6 +14,8 @@ use crate::auth::current_user::Officer;
 use crate::error::ApiResult;
 use crate::http::read_large_json;
 use crate::limits::{CLASS_YEARS, LIMITS};
+use crate::profile_options::model::OptionKind;
+use crate::profile_options::resolver::OptionResolver;
 use crate::roster::load_roster_fields;
 use crate::state::SharedState;
 use crate::users::email::EmailAddress;
@@ -19,9 +24,12 @@ use crate::validation::FieldErrors;
 
 const MAX_FILTER_VALUE_COUNT: usize = 2_000;
 
-/// Whether the user `u` can be on a voter roll: listed on the roster, or without a roster, registered.
-pub const IS_STUDENT_SQL: &str =
-    "(u.student_id IS NOT NULL AND (u.is_listed OR NOT EXISTS (SELECT FROM roster)))";
+/// Whether the user `u` can be on a voter roll: listed on the roster, or without a roster, registered
+/// on an allowed domain.
+pub const IS_STUDENT_SQL: &str = "(u.student_id IS NOT NULL AND (u.is_listed OR (
+    NOT EXISTS (SELECT FROM roster)
+    AND split_part(u.email, '@', 2) IN (SELECT domain FROM allowed_domains)
+)))";
 
 /// Whether each non-empty filter of the election `e` contains the value of the user `u`. It is null,
 /// not false, when a filter meets a missing value.
@@ -49,7 +57,7 @@ pub struct EligibilityInput {
 }
 
 impl EligibilityInput {
-    /// Normalizes and sorts each filter, and removes its repeated values.
+    /// Checks and trims each value, and sorts the member list without its repeated addresses.
     pub fn normalize(&mut self, errors: &mut FieldErrors) {
         for (field, count, max_count) in [
             (
@@ -102,11 +110,29 @@ impl EligibilityInput {
                 ),
             }
         }
-        sort_distinct(&mut self.class_years);
-        sort_distinct(&mut self.departments);
-        sort_distinct(&mut self.halls);
         sort_distinct(&mut self.member_emails);
     }
+
+    /// Replaces each value that names a profile option, in any case or by a former name, with the
+    /// option's value. Then sorts each filter and removes its repeated values.
+    pub fn resolve_options(&mut self, connection: &mut PgConnection) -> QueryResult<()> {
+        let resolver = OptionResolver::load(connection)?;
+        resolve_filter(&resolver, OptionKind::ClassYear, &mut self.class_years);
+        resolve_filter(&resolver, OptionKind::Department, &mut self.departments);
+        resolve_filter(&resolver, OptionKind::ResidenceHall, &mut self.halls);
+        Ok(())
+    }
+}
+
+fn resolve_filter<T: Display + FromStr + Ord>(
+    resolver: &OptionResolver,
+    kind: OptionKind,
+    values: &mut Vec<T>,
+) {
+    for value in values.iter_mut() {
+        resolver.normalize_value(kind, value);
+    }
+    sort_distinct(values);
 }
 
 fn sort_distinct<T: Ord>(values: &mut Vec<T>) {
@@ -147,6 +173,7 @@ pub(super) async fn count_eligible_students(
     errors.into_result()?;
 
     let count = state.run_query(move |connection, _| {
+        filters.resolve_options(connection)?;
         let counts = count_matches(connection, &filters)?;
         let roster_fields = load_roster_fields(connection)?;
         Ok(EligibilityCount {

@@ -3,7 +3,9 @@
 pub mod access;
 mod actions;
 mod candidate_order;
+mod co_officers;
 pub mod content;
+pub mod content_cache;
 pub mod current;
 mod detail;
 mod draft;
@@ -37,7 +39,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
         .service(actions::certify_election)
         .service(actions::post_update)
         .service(management::get_management)
-        .service(management::add_officer)
-        .service(management::remove_officer)
+        .service(co_officers::add_officer)
+        .service(co_officers::remove_officer)
         .service(eligibility::count_eligible_students);
 }

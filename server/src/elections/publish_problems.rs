@@ -1,6 +1,6 @@
 //! Everything that stops a draft from being published.
 
-use super::content::{ElectionContent, Method, Question};
+use super::content::{CandidateKind, ElectionContent, Method, Question};
 use super::model::ElectionRecord;
 use crate::error::Problem;
 
@@ -70,6 +70,13 @@ fn find_question_problems(question: &Question) -> Vec<(&'static str, &'static st
             exceeds_candidates(question.seats),
             "seats",
             "There are more seats than candidates.",
+        ),
+        (
+            question.has_kind(CandidateKind::ReopenNominations)
+                && candidate_count >= 2
+                && question.seats == candidate_count,
+            "seats",
+            "With Re-open nominations, there can't be more seats than people standing.",
         ),
         (
             exceeds_candidates(question.max_selections),

@@ -15,7 +15,7 @@ use diesel::prelude::*;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use crate::schema::{device_tokens, notifications};
+use crate::schema::{alerts, device_tokens, notifications};
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     routes
@@ -33,5 +33,19 @@ pub fn erase_notifications(connection: &mut PgConnection, user_ids: &[Uuid]) -> 
         .execute(connection)?;
     diesel::delete(device_tokens::table.filter(device_tokens::user_id.eq_any(user_ids)))
         .execute(connection)?;
+    Ok(())
+}
+
+/// Deletes an election's alerts with their notifications, which have no foreign key to cascade.
+pub fn delete_election_alerts(connection: &mut PgConnection, election_id: Uuid) -> QueryResult<()> {
+    let alert_ids: Vec<Uuid> =
+        diesel::delete(alerts::table.filter(alerts::election_id.eq(election_id)))
+            .returning(alerts::id)
+            .get_results(connection)?;
+    // No index starts with `alert_id`, so the usual draft without alerts skips a table scan.
+    if !alert_ids.is_empty() {
+        diesel::delete(notifications::table.filter(notifications::alert_id.eq_any(alert_ids)))
+            .execute(connection)?;
+    }
     Ok(())
 }

@@ -8,8 +8,13 @@ pub use routes::configure_routes;
 use diesel::dsl::{IntervalDsl, exists, not, now};
 use diesel::prelude::*;
 use diesel::sql_types::Timestamptz;
+use uuid::Uuid;
 
 use crate::schema::{candidates, photos};
+
+pub fn format_photo_url(photo_id: Uuid) -> String {
+    format!("/photos/{photo_id}")
+}
 
 /// Deletes the photos that no candidate has. An officer has a week to save the draft.
 pub fn delete_expired_photos(connection: &mut PgConnection) -> QueryResult<usize> {

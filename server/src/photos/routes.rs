@@ -9,6 +9,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::conversion::convert_photo;
+use super::format_photo_url;
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::{CurrentUser, Officer};
 use crate::error::{ApiError, ApiResult};
@@ -56,14 +57,14 @@ async fn upload_photo(
     let id = state
         .run_transaction(move |connection, _| {
             let id = diesel::insert_into(photos::table)
-                .values((photos::jpeg.eq(jpeg), photos::uploaded_by.eq(officer.id)))
+                .values(photos::jpeg.eq(jpeg))
                 .returning(photos::id)
                 .get_result(connection)?;
             NewAuditEvent::new(AuditAction::PhotoUploaded, officer.id).insert(connection)?;
             Ok(id)
         })
         .await?;
-    let url = format!("/photos/{id}");
+    let url = format_photo_url(id);
     Ok(HttpResponse::Created().json(Photo { id, url }))
 }
 

@@ -7,6 +7,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::model::{OptionKind, ProfileOption, load_options};
+use super::resolver::store_former_value;
 use super::usage::{is_option_in_use, replace_option_value};
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::{CurrentUser, Officer};
@@ -93,7 +94,7 @@ async fn change_profile_option(
     change: Json<ProfileOptionChange>,
 ) -> ApiResult<Json<ProfileOption>> {
     state
-        .run_transaction(move |connection, _| {
+        .run_roll_transaction(move |connection, _| {
             let option = lock_option(connection, *id)?;
             let value = option.kind.parse_value(&change.value)?;
             let changed_option = diesel::update(profile_options::table.find(option.id))
@@ -105,6 +106,7 @@ async fn change_profile_option(
                 .get_result(connection)
                 .map_err(convert_write_error)?;
             if value != option.value {
+                store_former_value(connection, &option)?;
                 replace_option_value(connection, &option, &value)?;
             }
             NewAuditEvent::new(AuditAction::OptionChanged, officer.id)
@@ -144,7 +146,7 @@ async fn remove_profile_option(
     id: Path<Uuid>,
 ) -> ApiResult<Json<ProfileOptionRemoval>> {
     state
-        .run_transaction(move |connection, _| {
+        .run_roll_transaction(move |connection, _| {
             let option = lock_option(connection, *id)?;
             let row = profile_options::table.find(option.id);
             let is_archived = is_option_in_use(connection, &option)?;

@@ -4,7 +4,7 @@ use std::fs::File;
 use std::io::Read;
 use std::path::Path;
 
-use anyhow::{Context, anyhow};
+use anyhow::{Context, anyhow, ensure};
 use diesel::prelude::*;
 
 use super::file::parse_roster_file;
@@ -12,6 +12,7 @@ use super::import::{import_roster, preview_roster};
 use crate::ballots::key_fingerprint::require_current_ballot_key;
 use crate::config::Variables;
 use crate::db::connect_and_migrate;
+use crate::elections::current::load_due_election_ids;
 use crate::error::ApiError;
 use crate::keys::BallotKeys;
 use crate::limits::LIMITS;
@@ -45,6 +46,11 @@ pub fn import_roster_file(
     }
     connection.transaction(|connection| {
         require_current_ballot_key(connection, &keys)?;
+        // Its roll must come from the roster at its start time, and only a server opens elections.
+        ensure!(
+            load_due_election_ids(connection)?.is_empty(),
+            "an election is due to open or close; run `serve`, which does that, and import again"
+        );
         let summary = import_roster(connection, &keys, file, None).map_err(describe_error)?;
         Ok(format!("Roster imported: {}.", summary.describe_counts()))
     })

@@ -1,26 +1,28 @@
 //! Imports a whole roster, or adds one student to it.
 
-use std::collections::HashMap;
+use std::fmt::Display;
+use std::str::FromStr;
 
 use diesel::dsl::now;
 use diesel::prelude::*;
 use uuid::Uuid;
 
 use super::entry::{RosterStudent, get_roster_fields};
-use super::file::{RosterFile, RosterFileError, RowProblem};
+use super::file::{MAX_PROBLEM_COUNT, RosterFile, RosterFileError, RowProblem};
 use super::plan::{RosterPlan, StoredUser, create_plan};
 use super::preview::{RosterImport, create_preview};
 use super::store::apply_plan;
 use crate::admin::domains::load_domains;
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::db::locks::{Lock, lock_exclusive};
+use crate::db::upper;
 use crate::error::{ApiError, ApiResult, Problem};
 use crate::keys::BallotKeys;
-use crate::profile_options::model::{OptionKind, load_options};
+use crate::profile_options::model::OptionKind;
+use crate::profile_options::resolver::OptionResolver;
 use crate::schema::{profile_options, roster, users};
 use crate::users::model::ProfileField;
 
-const MAX_PROBLEM_COUNT: usize = 100;
 /// More than any university has. A file past it has a wrong header over a column of other data.
 const MAX_OPTION_COUNT: usize = 5_000;
 
@@ -75,12 +77,12 @@ pub fn add_student(
     let fields = load_roster_fields(connection)?.ok_or_else(|| {
         ApiError::conflict("no_roster", "Import a roster before you add a student.")
     })?;
-    let namesakes = users::table
+    let matching_users = users::table
         .filter(users::email.eq(&student.email))
         .or_filter(upper(users::student_id).eq(student.get_student_id_key()))
         .select(StoredUser::as_select())
         .load(connection)?;
-    if let Some(user) = namesakes.iter().find(|user| user.is_listed) {
+    if let Some(user) = matching_users.iter().find(|user| user.is_listed) {
         let (field, message) = if user.values.email == student.email {
             ("email", "That address is already on the roster.")
         } else {
@@ -90,7 +92,7 @@ pub fn add_student(
     }
 
     let email = student.email.clone();
-    let prepared = prepare_import(connection, vec![student], &fields, namesakes)?;
+    let prepared = prepare_import(connection, vec![student], &fields, matching_users)?;
     save_import(connection, keys, prepared)?;
     let user_id = users::table
         .filter(users::email.eq(email))
@@ -100,10 +102,6 @@ pub fn add_student(
         .with_subject(user_id)
         .insert(connection)?;
     Ok(())
-}
-
-diesel::define_sql_function! {
-    fn upper(text: diesel::sql_types::Nullable<diesel::sql_types::Text>) -> diesel::sql_types::Nullable<diesel::sql_types::Text>;
 }
 
 /// Returns `None` until a roster has been imported.
@@ -191,38 +189,41 @@ fn require_allowed_domains(connection: &mut PgConnection, file: &RosterFile) -> 
     Err(RosterFileError::InvalidRows(problems).into())
 }
 
-/// Respells each value as the profile option that equals it without case, so that filters match it.
-/// Returns the values that have no option yet.
+/// Replaces each value with that of its profile option, so that filters match it. Returns the values
+/// that have no option yet.
 fn match_profile_options(
     connection: &mut PgConnection,
     students: &mut [RosterStudent],
 ) -> QueryResult<Vec<(OptionKind, String)>> {
-    let mut spellings: HashMap<_, _> = load_options(connection)?
-        .into_iter()
-        .map(|option| ((option.kind, option.value.to_lowercase()), option.value))
-        .collect();
+    let mut resolver = OptionResolver::load(connection)?;
     let mut new_options = Vec::new();
-    let mut respell = |kind, value: &mut String| {
-        let spelling = spellings
-            .entry((kind, value.to_lowercase()))
-            .or_insert_with(|| {
-                new_options.push((kind, value.clone()));
-                value.clone()
-            });
-        value.clone_from(spelling);
-    };
     for student in students {
-        if let Some(year) = student.class_year {
-            respell(OptionKind::ClassYear, &mut year.to_string());
-        }
-        if let Some(department) = &mut student.department {
-            respell(OptionKind::Department, department);
-        }
-        if let Some(hall) = &mut student.residence_hall {
-            respell(OptionKind::ResidenceHall, hall);
+        let unknown_values = [
+            resolve_cell(&resolver, OptionKind::ClassYear, &mut student.class_year),
+            resolve_cell(&resolver, OptionKind::Department, &mut student.department),
+            resolve_cell(
+                &resolver,
+                OptionKind::ResidenceHall,
+                &mut student.residence_hall,
+            ),
+        ];
+        for (kind, value) in unknown_values.into_iter().flatten() {
+            resolver.insert(kind, value.clone());
+            new_options.push((kind, value));
         }
     }
     Ok(new_options)
+}
+
+/// Normalizes `cell`, and returns its value if that has no option.
+fn resolve_cell<T: Display + FromStr>(
+    resolver: &OptionResolver,
+    kind: OptionKind,
+    cell: &mut Option<T>,
+) -> Option<(OptionKind, String)> {
+    let value = cell.as_mut()?;
+    let has_option = resolver.normalize_value(kind, value);
+    (!has_option).then(|| (kind, value.to_string()))
 }
 
 impl From<RosterFileError> for ApiError {

@@ -97,7 +97,7 @@ async fn put_roster(
     }
     run_due_transitions(&state).await?;
     state
-        .run_transaction(move |connection, state| {
+        .run_roll_transaction(move |connection, state| {
             import_roster(connection, &state.ballot_keys, file, Some(admin.id)).map(Json)
         })
         .await
@@ -113,7 +113,7 @@ async fn post_roster_student(
 ) -> ApiResult<HttpResponse> {
     run_due_transitions(&state).await?;
     let status = state
-        .run_transaction(move |connection, state| {
+        .run_roll_transaction(move |connection, state| {
             let student = validate_student(input.into_inner(), &load_domains(connection)?)?;
             add_student(connection, &state.ballot_keys, student, admin.id)?;
             load_status(connection)

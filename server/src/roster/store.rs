@@ -6,7 +6,7 @@ use diesel::sql_types::{self, Array, Integer, Nullable, Text};
 use uuid::Uuid;
 
 use super::plan::{Listing, RosterPlan, StoredUser};
-use crate::elections::roll::{record_tombstones, register_students};
+use crate::elections::roll::{record_tombstones, register_roster_students};
 use crate::keys::BallotKeys;
 use crate::schema::{sessions, users};
 use crate::users::deletion::erase_users;
@@ -41,7 +41,7 @@ pub fn apply_plan(
         });
     upsert_listings(connection, &known_students)?;
     let new_student_ids = upsert_listings(connection, &new_students)?;
-    register_students(connection, keys, &new_student_ids)
+    register_roster_students(connection, keys, &new_student_ids)
 }
 
 fn has_new_student_id(listing: &Listing, user: &StoredUser) -> bool {
@@ -76,8 +76,9 @@ fn remove_unlisted_users(connection: &mut PgConnection, plan: &RosterPlan) -> Qu
         .set(users::roster_fields.eq(Vec::<ProfileField>::new()))
         .execute(connection)?;
 
-    // An account whose student ID the roster gives to another address must not block that address, nor
-    // cast the ballot that the address inherits.
+    // An account whose student ID the roster gives to another address must not block that address.
+    // It is signed out so that it does not cast the ballot that the address inherits, except for an
+    // administrator, who may sign in without being listed.
     let is_superseded = |user: &StoredUser| {
         plan.student_id_keys
             .contains(&user.values.get_student_id_key())

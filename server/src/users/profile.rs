@@ -1,21 +1,23 @@
 //! Validates and saves a profile.
 
-use diesel::dsl::now;
+use chrono::{DateTime, Utc};
+use diesel::dsl::{exists, not, now};
 use diesel::prelude::*;
+use diesel::sql_types::Text;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::model::{ProfileField, User, load_user, lock_user};
 use super::student_id::StudentId;
-use crate::db::is_unique_violation;
 use crate::db::locks::{Lock, lock_shared};
+use crate::db::{is_unique_violation, upper};
 use crate::elections::roll::{record_tombstones, register_students};
 use crate::error::{ApiError, ApiResult};
 use crate::keys::BallotKeys;
 use crate::limits::LIMITS;
 use crate::profile_options::model::{OptionKind, ProfileOption, load_options};
-use crate::schema::users;
+use crate::schema::{allowed_domains, users};
 use crate::validation::FieldErrors;
 
 #[derive(Deserialize, ToSchema, AsChangeset)]
@@ -120,6 +122,9 @@ pub fn save_profile(
     if !user.student_id.as_ref().is_none_or(is_same_id) {
         record_tombstones(connection, ballot_keys, &[user_id])?;
     }
+    if !user.student_id.as_ref().is_some_and(is_same_id) {
+        release_student_id(connection, &profile.student_id)?;
+    }
     diesel::update(users::table.find(user_id))
         .set(&profile)
         .execute(connection)
@@ -131,6 +136,25 @@ pub fn save_profile(
         register_students(connection, ballot_keys, &[user_id])?;
     }
     Ok(load_user(connection, user_id)?)
+}
+
+/// Takes `student_id` from an unlisted account whose domain is no longer allowed. The removal of the
+/// domain recorded its tombstones.
+fn release_student_id(connection: &mut PgConnection, student_id: &str) -> QueryResult<()> {
+    let allowed_domain = allowed_domains::table.filter(
+        users::email
+            .assume_not_null()
+            .like("%@".into_sql::<Text>().concat(allowed_domains::domain)),
+    );
+    diesel::update(users::table)
+        .filter(upper(users::student_id).eq(student_id.to_uppercase()))
+        .filter(not(users::is_listed).and(not(exists(allowed_domain))))
+        .set((
+            users::student_id.eq(None::<String>),
+            users::profile_completed_at.eq(None::<DateTime<Utc>>),
+        ))
+        .execute(connection)
+        .map(drop)
 }
 
 fn convert_update_error(error: diesel::result::Error) -> ApiError {

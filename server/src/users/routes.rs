@@ -34,7 +34,7 @@ async fn update_me(
 ) -> ApiResult<Json<User>> {
     run_due_transitions(&state).await?;
     state
-        .run_transaction(move |connection, state| {
+        .run_roll_transaction(move |connection, state| {
             save_profile(connection, &state.ballot_keys, user.id, input.into_inner())
         })
         .await
@@ -47,7 +47,7 @@ async fn update_me(
 async fn delete_me(state: SharedState, user: CurrentUser) -> ApiResult<HttpResponse> {
     run_due_transitions(&state).await?;
     state
-        .run_transaction(move |connection, state| {
+        .run_roll_transaction(move |connection, state| {
             delete_account(connection, &state.ballot_keys, user.id)
         })
         .await?;

@@ -111,6 +111,20 @@ async fn refuses_to_publish_a_question_with_one_candidate() {
 }
 
 #[actix_web::test]
+async fn refuses_to_publish_reopen_nominations_with_a_seat_for_every_option() {
+    let question = build_question("multiple", &["A", "B", "Re-open nominations"]);
+    let question = merge_json(question, json!({ "seats": 3 }));
+
+    let problems = get_publish_problems(json!({ "questions": [question] })).await;
+
+    let message = "With Re-open nominations, there can't be more seats than people standing.";
+    assert_eq!(
+        problems,
+        json!([{ "message": message, "questionIndex": 0, "field": "seats" }])
+    );
+}
+
+#[actix_web::test]
 async fn publishes_an_unopposed_candidate_with_reopen_nominations() {
     let server = TestServer::start().await;
     let questions = [build_question("single", &["A", "Re-open nominations"])];

@@ -1,4 +1,6 @@
+use diesel::connection::SimpleConnection;
 use futures_util::future::{join, join_all};
+use hustings_server::db::locks::{Lock, lock_exclusive};
 use serde_json::{Value, json};
 
 use crate::support::{Client, TestElection, TestServer, merge_json};
@@ -287,4 +289,81 @@ async fn keeps_turnout_and_tallies_when_a_voter_deletes_the_account() {
         results["questions"][0]["winners"],
         json!([election.get_candidate_id("B")])
     );
+}
+
+/// Returns the status of a ballot from a new student with each of the IDs `V00000` to `V00005`.
+async fn vote_with_each_student_id(server: &TestServer, election: &TestElection) -> Vec<u16> {
+    let mut statuses = Vec::new();
+    for number in 0..6 {
+        let fields = json!({ "studentId": format!("V0000{number}") });
+        let owner = server.create_student_with(fields).await;
+        statuses.push(election.vote(&owner, &["A"]).await.status);
+    }
+    statuses
+}
+
+#[actix_web::test]
+async fn keeps_three_student_ids_of_a_voter_who_edits_the_profile_repeatedly() {
+    let server = TestServer::start().await;
+    let ana = create_ana(&server, json!({})).await;
+    let election = server.create_open_election(json!({})).await;
+    election.vote(&ana, &["A"]).await.expect_success();
+
+    for number in 0..=6 {
+        save_profile(&ana, &format!("V0000{number}"), "Alder").await;
+    }
+
+    let statuses = vote_with_each_student_id(&server, &election).await;
+    assert_eq!(statuses, [409, 409, 201, 201, 201, 201]);
+}
+
+#[actix_web::test]
+async fn keeps_three_student_ids_of_a_voter_who_registers_repeatedly() {
+    let server = TestServer::start().await;
+    let mut ana = create_ana(&server, json!({})).await;
+    let election = server.create_open_election(json!({})).await;
+    election.vote(&ana, &["A"]).await.expect_success();
+
+    for number in 0..=6 {
+        ana.delete("/me").await.expect_success();
+        ana = create_ana(&server, json!({ "studentId": format!("V0000{number}") })).await;
+    }
+
+    let statuses = vote_with_each_student_id(&server, &election).await;
+    assert_eq!(statuses, [409, 409, 201, 201, 201, 201]);
+    assert_eq!(election.vote(&ana, &["A"]).await.status, 409);
+}
+
+#[actix_web::test]
+async fn accepts_a_ballot_while_profile_saves_wait_for_the_voter_rolls() {
+    let server = TestServer::start().await;
+    let voter = server.create_student().await;
+    let waiting_students = server.create_students(8).await;
+    let election = server.create_open_election(json!({})).await;
+    let mut connection = server.database.connect();
+    connection.batch_execute("BEGIN").unwrap();
+    lock_exclusive(&mut connection, Lock::VoterRolls).unwrap();
+
+    let saves = join_all(
+        waiting_students
+            .iter()
+            .enumerate()
+            .map(|(index, student)| async move {
+                save_profile(student, &format!("W0000{index}"), "Alder").await;
+            }),
+    );
+    let ballot = async {
+        let waiters =
+            "pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
+        while server.database.count_rows(waiters) == 0 {
+            voter.get("/me").await.expect_success();
+        }
+        let status = election.vote(&voter, &["A"]).await.status;
+        let waiter_count = server.database.count_rows(waiters);
+        drop(connection);
+        (status, waiter_count)
+    };
+
+    let (_, status_and_waiter_count) = join(saves, ballot).await;
+    assert_eq!(status_and_waiter_count, (201, 1));
 }

@@ -42,7 +42,7 @@ struct Passkey {
     last_used_at: Option<DateTime<Utc>>,
 }
 
-fn require_room_for_passkey(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
+fn check_passkey_limit(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
     let own_passkeys = passkeys::table.filter(passkeys::user_id.eq(user_id));
     if own_passkeys.count().get_result::<i64>(connection)? < MAX_PASSKEY_COUNT {
         return Ok(());
@@ -61,7 +61,7 @@ async fn start_passkey_registration(
     state
         .run_query(move |connection, state| {
             let user = load_user(connection, user.id)?;
-            require_room_for_passkey(connection, user.id)?;
+            check_passkey_limit(connection, user.id)?;
             let credential_ids = passkeys::table
                 .filter(passkeys::user_id.eq(user.id))
                 .select(passkeys::credential_id)
@@ -132,7 +132,7 @@ fn insert_passkey(
         ));
     }
     lock_user(connection, user_id)?;
-    require_room_for_passkey(connection, user_id)?;
+    check_passkey_limit(connection, user_id)?;
     diesel::insert_into(passkeys::table)
         .values((
             passkeys::user_id.eq(user_id),

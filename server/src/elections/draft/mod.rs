@@ -19,6 +19,7 @@ use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::Officer;
 use crate::error::{ApiError, ApiResult};
 use crate::http::read_large_json;
+use crate::notifications::delete_election_alerts;
 use crate::schema::elections;
 use crate::state::SharedState;
 
@@ -123,6 +124,7 @@ pub(super) async fn delete_election(
         *id,
         ElectionAction::Delete,
         move |connection, _, election| {
+            delete_election_alerts(connection, election.id)?;
             diesel::delete(elections::table.find(election.id)).execute(connection)?;
             NewAuditEvent::new(AuditAction::ElectionDeleted, user.id)
                 .with_election(election.id)

@@ -57,8 +57,9 @@ impl<'a> From<&'a ElectionInput> for DraftColumns<'a> {
 pub fn insert_draft(
     connection: &mut PgConnection,
     owner_id: Uuid,
-    ValidElectionInput(input): ValidElectionInput,
+    ValidElectionInput(mut input): ValidElectionInput,
 ) -> ApiResult<Uuid> {
+    input.eligibility.resolve_options(connection)?;
     let id = diesel::insert_into(elections::table)
         .values((
             DraftColumns::from(&input),
@@ -80,8 +81,9 @@ pub fn insert_draft(
 pub fn replace_draft(
     connection: &mut PgConnection,
     id: Uuid,
-    ValidElectionInput(input): ValidElectionInput,
+    ValidElectionInput(mut input): ValidElectionInput,
 ) -> ApiResult<()> {
+    input.eligibility.resolve_options(connection)?;
     diesel::update(elections::table.find(id))
         .set((
             DraftColumns::from(&input),

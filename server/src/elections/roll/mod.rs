@@ -1,5 +1,7 @@
 //! Voter rolls. Every function here needs `Lock::VoterRolls`.
 
+mod keys;
+mod separation;
 mod tombstones;
 
 pub use tombstones::record_tombstones;
@@ -51,19 +53,61 @@ pub fn register_students(
         return Ok(());
     }
     tombstones::inherit_states(connection, keys, &election_ids, user_ids)?;
+    let late_election_ids = insert_late_entries(connection, &election_ids, user_ids)?;
+    count_late_registrations(connection, &late_election_ids)
+}
 
+/// Like [`register_students`], and separates any listed students who share one vote. It needs the lock
+/// exclusively.
+pub fn register_roster_students(
+    connection: &mut PgConnection,
+    keys: &BallotKeys,
+    user_ids: &[Uuid],
+) -> QueryResult<()> {
+    let election_ids = find_open_elections(connection)?;
+    if election_ids.is_empty() {
+        return Ok(());
+    }
+    tombstones::inherit_states(connection, keys, &election_ids, user_ids)?;
+    let late_election_ids = [
+        separation::separate_listed_students(connection, keys, &election_ids)?,
+        insert_late_entries(connection, &election_ids, user_ids)?,
+    ];
+    // Counted last: separation waits for ballots in flight, which could wait for a locked shard.
+    count_late_registrations(connection, &late_election_ids.concat())
+}
+
+/// Returns the election id of each new entry.
+fn insert_late_entries(
+    connection: &mut PgConnection,
+    election_ids: &[Uuid],
+    user_ids: &[Uuid],
+) -> QueryResult<Vec<Uuid>> {
     let insert_sql = build_roll_insert_sql("e.id = ANY ($1) AND u.id = ANY ($2)");
+    let rows: Vec<ElectionId> = diesel::sql_query(format!(
+        "{insert_sql} ON CONFLICT DO NOTHING RETURNING election_id AS id"
+    ))
+    .bind::<Array<sql_types::Uuid>, _>(election_ids)
+    .bind::<Array<sql_types::Uuid>, _>(user_ids)
+    .load(connection)?;
+    Ok(rows.into_iter().map(|row| row.id).collect())
+}
+
+/// `election_ids` has an element for each late registration.
+fn count_late_registrations(
+    connection: &mut PgConnection,
+    election_ids: &[Uuid],
+) -> QueryResult<()> {
     // Sorting by election makes concurrent registrations lock their shards in the same order.
     let rows: Vec<ElectionId> = diesel::sql_query(format!(
-        "WITH late AS ({insert_sql} ON CONFLICT DO NOTHING RETURNING election_id)
-         INSERT INTO turnout_shards AS s (election_id, shard, late_registration_count)
-         SELECT election_id, {SHARD_SQL}, count(*) FROM late GROUP BY election_id ORDER BY election_id
+        "INSERT INTO turnout_shards AS s (election_id, shard, late_registration_count)
+         SELECT election_id, {SHARD_SQL}, count(*) FROM unnest($1) AS late (election_id)
+         GROUP BY election_id ORDER BY election_id
          ON CONFLICT (election_id, shard) DO UPDATE
          SET late_registration_count = s.late_registration_count + excluded.late_registration_count
          RETURNING election_id AS id"
     ))
-    .bind::<Array<sql_types::Uuid>, _>(&election_ids)
-    .bind::<Array<sql_types::Uuid>, _>(user_ids)
+    .bind::<Array<sql_types::Uuid>, _>(election_ids)
     .load(connection)?;
     rows.into_iter()
         .try_for_each(|row| notify_instances(connection, Channel::RoomChanged, row.id))

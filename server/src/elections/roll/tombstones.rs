@@ -10,73 +10,16 @@ use diesel::sql_types::{self, Array, Bool, Bytea, Text};
 use uuid::Uuid;
 
 use super::find_open_elections;
-use crate::elections::eligibility::IS_STUDENT_SQL;
+use super::keys::{VoterKeys, load_voter_keys};
 use crate::keys::BallotKeys;
-use crate::users::email::get_local_part;
 
-#[derive(QueryableByName)]
-struct Student {
-    #[diesel(sql_type = sql_types::Uuid)]
-    id: Uuid,
-    #[diesel(sql_type = Text)]
-    email: String,
-    #[diesel(sql_type = Text)]
-    student_id: String,
-    #[diesel(sql_type = Bool)]
-    is_listed: bool,
-    /// The roster lists another student with the same local part, so it identifies neither.
-    #[diesel(sql_type = Bool)]
-    shares_local_part: bool,
-}
+/// Per election and voter. Without it, a voter could enter one student ID after another, and the
+/// owner of each would inherit "Already voted".
+const MAX_SELF_ENTERED_ID_COUNT: usize = 3;
 
-/// Parallel arrays, for `unnest`.
-#[derive(Default)]
-struct VoterKeys {
-    user_ids: Vec<Uuid>,
-    keys: Vec<Vec<u8>>,
-    /// A roster vouches for the student ID. Without one, only the address has been verified.
-    are_trusted: Vec<bool>,
-}
-
-impl VoterKeys {
-    fn push(&mut self, user_id: Uuid, key: [u8; 32], is_trusted: bool) {
-        self.user_ids.push(user_id);
-        self.keys.push(key.to_vec());
-        self.are_trusted.push(is_trusted);
-    }
-}
-
-fn load_voter_keys(
-    connection: &mut PgConnection,
-    keys: &BallotKeys,
-    user_ids: &[Uuid],
-) -> QueryResult<VoterKeys> {
-    let students: Vec<Student> = diesel::sql_query(format!(
-        "SELECT u.id, u.email, u.student_id, u.is_listed, u.is_listed AND EXISTS (
-             SELECT FROM allowed_domains d
-             JOIN users other ON other.email = split_part(u.email, '@', 1) || '@' || d.domain
-             WHERE other.id <> u.id AND other.is_listed
-         ) AS shares_local_part
-         FROM users u WHERE u.id = ANY ($1) AND {IS_STUDENT_SQL}"
-    ))
-    .bind::<Array<sql_types::Uuid>, _>(user_ids)
-    .load(connection)?;
-
-    let hash = |kind: &str, value: &str| {
-        keys.voter_key
-            .hash_parts(&[kind.as_bytes(), value.as_bytes()])
-    };
-    let mut voter_keys = VoterKeys::default();
-    for student in students {
-        let student_id_key = hash("student ID", &student.student_id.to_uppercase());
-        voter_keys.push(student.id, student_id_key, student.is_listed);
-        if !student.shares_local_part {
-            let address_key = hash("local part", get_local_part(&student.email));
-            voter_keys.push(student.id, address_key, !student.is_listed);
-        }
-    }
-    Ok(voter_keys)
-}
+/// The voter of the key `k`. A join is quadratic when the statistics predate the election.
+const VOTER_ID_SQL: &str =
+    "(SELECT voter_id FROM voter_roll WHERE (election_id, user_id) = (k.election_id, k.user_id))";
 
 /// Fixes the students' state in every open election, also where they are not on the roll, and stores
 /// their voter keys. Call it before their address, student ID or roster entry changes.
@@ -90,21 +33,28 @@ pub fn record_tombstones(
         return Ok(());
     }
     let voter_keys = load_voter_keys(connection, keys, user_ids)?;
-    diesel::sql_query(
+    diesel::sql_query(format!(
         "WITH tombstones AS (
-             SELECT * FROM unnest($1) AS e (election_id), unnest($2, $3) AS k (user_id, voter_key)
+             SELECT * FROM unnest($1) AS e (election_id), unnest($2, $3, $4) AS k (user_id, voter_key, kind)
          ), ineligible_entries AS (
              INSERT INTO voter_roll (election_id, user_id, voter_id, is_eligible)
              SELECT DISTINCT election_id, user_id, user_id, false FROM tombstones
              ON CONFLICT DO NOTHING
+         ), voters_at_limit AS (
+             SELECT k.election_id, {VOTER_ID_SQL} FROM voter_keys k
+             WHERE k.election_id = ANY ($1) AND k.kind = 'selfEnteredId'
+             GROUP BY 1, 2 HAVING count(DISTINCT k.voter_key) >= {MAX_SELF_ENTERED_ID_COUNT}
          )
-         INSERT INTO voter_keys (election_id, user_id, voter_key)
-         SELECT election_id, user_id, voter_key FROM tombstones
-         ON CONFLICT DO NOTHING",
-    )
+         INSERT INTO voter_keys (election_id, user_id, voter_key, kind)
+         SELECT election_id, user_id, voter_key, kind FROM tombstones k
+         WHERE kind <> 'selfEnteredId'
+            OR (election_id, coalesce({VOTER_ID_SQL}, user_id)) NOT IN (TABLE voters_at_limit)
+         ON CONFLICT (election_id, voter_key, user_id) DO UPDATE SET kind = excluded.kind",
+    ))
     .bind::<Array<sql_types::Uuid>, _>(election_ids)
     .bind::<Array<sql_types::Uuid>, _>(voter_keys.user_ids)
     .bind::<Array<Bytea>, _>(voter_keys.keys)
+    .bind::<Array<Text>, _>(voter_keys.kinds)
     .execute(connection)
     .map(drop)
 }
@@ -114,7 +64,7 @@ struct Inheritance {
     #[diesel(sql_type = sql_types::Uuid)]
     election_id: Uuid,
     #[diesel(sql_type = sql_types::Uuid)]
-    heir_id: Uuid,
+    successor_id: Uuid,
     #[diesel(sql_type = sql_types::Uuid)]
     voter_id: Uuid,
 }
@@ -128,12 +78,12 @@ pub(super) fn inherit_states(
     let voter_keys = load_voter_keys(connection, keys, user_ids)?;
     let mut inheritances = find_inheritances(connection, election_ids, voter_keys)?;
 
-    // The best match wins. Two heirs come from one roster, which lists them as separate students.
+    // The best match wins. Two successors come from one roster, which lists them as separate students.
     let mut matched = HashSet::new();
     inheritances.retain(|inheritance| {
-        let heir = (inheritance.election_id, inheritance.heir_id);
+        let successor = (inheritance.election_id, inheritance.successor_id);
         let voter = (inheritance.election_id, inheritance.voter_id);
-        !matched.contains(&heir) && matched.insert(voter) && matched.insert(heir)
+        !matched.contains(&successor) && matched.insert(voter) && matched.insert(successor)
     });
     if inheritances.is_empty() {
         return Ok(());
@@ -141,44 +91,50 @@ pub(super) fn inherit_states(
 
     let collect_ids =
         |get_id: fn(&Inheritance) -> Uuid| inheritances.iter().map(get_id).collect::<Vec<_>>();
-    // An heir who has an entry already keeps it, unless only the earlier voter has voted.
+    // A successor who has an entry already keeps it, unless only the earlier voter has voted.
     diesel::sql_query(
         "INSERT INTO voter_roll AS r (election_id, user_id, voter_id, is_eligible)
-         SELECT i.election_id, i.heir_id, i.voter_id, earlier.is_eligible
-         FROM unnest($1, $2, $3) AS i (election_id, heir_id, voter_id)
+         SELECT i.election_id, i.successor_id, i.voter_id, earlier.is_eligible
+         FROM unnest($1, $2, $3) AS i (election_id, successor_id, voter_id)
          JOIN voter_roll earlier ON earlier.election_id = i.election_id AND earlier.user_id = i.voter_id
          ON CONFLICT (election_id, user_id) DO UPDATE
-         SET voter_id = excluded.voter_id, is_eligible = excluded.is_eligible
+         SET voter_id = excluded.voter_id, is_eligible = excluded.is_eligible,
+             own_is_eligible = CASE WHEN r.voter_id = r.user_id THEN r.is_eligible ELSE r.own_is_eligible END
          WHERE EXISTS (SELECT FROM participations WHERE (election_id, user_id) = (r.election_id, excluded.voter_id))
            AND NOT EXISTS (SELECT FROM participations WHERE (election_id, user_id) = (r.election_id, r.voter_id))",
     )
     .bind::<Array<sql_types::Uuid>, _>(collect_ids(|inheritance| inheritance.election_id))
-    .bind::<Array<sql_types::Uuid>, _>(collect_ids(|inheritance| inheritance.heir_id))
+    .bind::<Array<sql_types::Uuid>, _>(collect_ids(|inheritance| inheritance.successor_id))
     .bind::<Array<sql_types::Uuid>, _>(collect_ids(|inheritance| inheritance.voter_id))
     .execute(connection)
     .map(drop)
 }
 
 /// Returns the best matches first: a voter who has voted, then a match by the trusted key. A voter
-/// whom the roster still lists is a separate student, and no match.
+/// whom the roster still lists is a separate student, and no match. So is a voter with a listed
+/// successor, unless the match is a roster ID that this successor never had.
 fn find_inheritances(
     connection: &mut PgConnection,
     election_ids: &[Uuid],
     voter_keys: VoterKeys,
 ) -> QueryResult<Vec<Inheritance>> {
     diesel::sql_query(
-        "SELECT k.election_id, heir.id AS heir_id, r.voter_id
-         FROM unnest($2, $3, $4) AS heir (id, voter_key, is_trusted)
-         JOIN voter_keys k ON k.election_id = ANY ($1) AND k.voter_key = heir.voter_key
+        "SELECT k.election_id, successor.id AS successor_id, r.voter_id
+         FROM unnest($2, $3, $4) AS successor (id, voter_key, is_trusted)
+         JOIN voter_keys k ON k.election_id = ANY ($1) AND k.voter_key = successor.voter_key
          JOIN voter_roll r ON (r.election_id, r.user_id) = (k.election_id, k.user_id)
          JOIN users voter ON voter.id = r.voter_id
          LEFT JOIN participations p ON (p.election_id, p.user_id) = (r.election_id, r.voter_id)
-         WHERE heir.id NOT IN (r.user_id, r.voter_id) AND NOT voter.is_listed AND NOT EXISTS (
+         WHERE successor.id NOT IN (r.user_id, r.voter_id) AND NOT voter.is_listed AND NOT EXISTS (
              SELECT FROM voter_roll other JOIN users u ON u.id = other.user_id
              WHERE (other.election_id, other.voter_id) = (r.election_id, r.voter_id)
                AND other.voter_id <> other.user_id AND u.is_listed
+               AND (k.kind <> 'rosterId' OR NOT successor.is_trusted OR EXISTS (
+                   SELECT FROM voter_keys
+                   WHERE (election_id, voter_key, user_id) = (k.election_id, k.voter_key, other.user_id)
+               ))
          )
-         ORDER BY p.user_id IS NULL, NOT heir.is_trusted",
+         ORDER BY p.user_id IS NULL, NOT successor.is_trusted",
     )
     .bind::<Array<sql_types::Uuid>, _>(election_ids)
     .bind::<Array<sql_types::Uuid>, _>(voter_keys.user_ids)

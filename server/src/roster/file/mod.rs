@@ -8,10 +8,11 @@ mod table;
 mod tests;
 mod workbook;
 
+use crate::limits::LIMITS;
 use crate::users::email::EmailAddress;
 use crate::users::student_id::StudentId;
 
-pub const MAX_FILE_BYTES: usize = 20 * 1024 * 1024;
+pub const MAX_PROBLEM_COUNT: usize = 100;
 pub const MAX_ROWS: usize = 200_000;
 
 const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
@@ -70,14 +71,14 @@ pub enum RosterFileError {
     SeveralSheets(String, String),
     #[error("This roster lists no students.")]
     NoStudents,
-    /// The first 100 problems, in file order.
+    /// The first `MAX_PROBLEM_COUNT` problems, in file order.
     #[error("Some rows need fixing.")]
     InvalidRows(Vec<RowProblem>),
 }
 
 /// Parses a whole file, whose format is told from its content. This takes up to a few seconds of CPU.
 pub fn parse_roster_file(bytes: &[u8]) -> Result<RosterFile, RosterFileError> {
-    if bytes.len() > MAX_FILE_BYTES {
+    if bytes.len() > LIMITS.roster_bytes {
         return Err(RosterFileError::TooLarge);
     }
     let table = if bytes.starts_with(ZIP_SIGNATURE) {

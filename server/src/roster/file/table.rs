@@ -5,14 +5,13 @@ use std::collections::{BTreeMap, HashMap};
 use unicode_normalization::UnicodeNormalization;
 
 use super::header::Header;
-use super::{MAX_ROWS, RosterFile, RosterFileError, RosterRow, RowProblem};
+use super::{MAX_PROBLEM_COUNT, MAX_ROWS, RosterFile, RosterFileError, RosterRow, RowProblem};
+use crate::limits::{CLASS_YEARS, LIMITS};
 use crate::users::email::EmailAddress;
 use crate::users::student_id::StudentId;
 
-const MAX_PROBLEMS: usize = 100;
 /// Rows of titles and notes that may come before the header.
 const MAX_TITLE_ROWS: usize = 50;
-const MAX_TEXT_CHARACTERS: usize = 100;
 /// What database exports write for a missing value, in lowercase.
 const MISSING_VALUES: &[&str] = &[
     "-", "–", "—", "n/a", "#n/a", "na", "nan", "none", "null", "\\n",
@@ -139,7 +138,7 @@ impl Table {
     }
 
     fn add_problem(&mut self, row_numbers: Vec<usize>, message: String) {
-        if self.problems.len() < MAX_PROBLEMS {
+        if self.problems.len() < MAX_PROBLEM_COUNT {
             self.problems.push(RowProblem {
                 row_numbers,
                 message,
@@ -165,12 +164,20 @@ fn parse_row(header: &Header, row_number: usize, cells: &Cells) -> Result<Roster
         row_number,
         email: parse_email(get_cell(header.email))?,
         student_id: parse_student_id(get_cell(header.student_id))?,
-        name: parse_text("name", name.as_deref())?,
+        name: parse_text("name", name.as_deref(), LIMITS.display_name)?,
         class_year: get_optional_cell(header.class_year)
             .map(parse_class_year)
             .transpose()?,
-        department: parse_text("department", get_optional_cell(header.department))?,
-        residence_hall: parse_text("residence hall", get_optional_cell(header.residence_hall))?,
+        department: parse_text(
+            "department",
+            get_optional_cell(header.department),
+            LIMITS.option_value,
+        )?,
+        residence_hall: parse_text(
+            "residence hall",
+            get_optional_cell(header.residence_hall),
+            LIMITS.option_value,
+        )?,
     })
 }
 
@@ -196,7 +203,7 @@ fn parse_class_year(text: &str) -> Result<i32, String> {
         .trim_start_matches("class of ")
         .trim_end_matches(".0");
     match digits.parse() {
-        Ok(year @ 1900..=2200) => Ok(year),
+        Ok(year) if CLASS_YEARS.contains(&year) => Ok(year),
         _ => Err(format!(
             "{} isn't a class year, such as 2028.",
             quote_cell(text)
@@ -204,11 +211,15 @@ fn parse_class_year(text: &str) -> Result<i32, String> {
     }
 }
 
-fn parse_text(label: &str, cell: Option<&str>) -> Result<Option<String>, String> {
+fn parse_text(
+    label: &str,
+    cell: Option<&str>,
+    max_length: usize,
+) -> Result<Option<String>, String> {
     let Some(text) = cell else { return Ok(None) };
-    if text.chars().count() > MAX_TEXT_CHARACTERS {
+    if text.chars().count() > max_length {
         return Err(format!(
-            "The {label} is longer than {MAX_TEXT_CHARACTERS} characters."
+            "The {label} is longer than {max_length} characters."
         ));
     }
     if text.contains(|character: char| {

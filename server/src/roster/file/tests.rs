@@ -275,6 +275,20 @@ fn names_the_invalid_value_of_a_row() {
 }
 
 #[test]
+fn limits_a_name_as_a_profile_does() {
+    let build_csv = |length| {
+        format!(
+            "Email,ID,Name\nana@example.edu,12345,{}\n",
+            "a".repeat(length)
+        )
+    };
+
+    assert!(parse_roster_file(build_csv(LIMITS.display_name).as_bytes()).is_ok());
+    let message = "The name is longer than 200 characters.";
+    assert_only_problem(&build_csv(LIMITS.display_name + 1), &[2], message);
+}
+
+#[test]
 fn refuses_an_unclosed_quote_that_would_hide_students() {
     let text = "Email,ID,Note\nana@example.edu,12345,\"transfer\nben@example.edu,12346,\n";
 
@@ -329,7 +343,7 @@ fn refuses_other_file_formats() {
 #[test]
 fn refuses_too_many_bytes() {
     assert_eq!(
-        get_error(vec![b'a'; MAX_FILE_BYTES + 1]),
+        get_error(vec![b'a'; LIMITS.roster_bytes + 1]),
         RosterFileError::TooLarge
     );
 }
@@ -363,8 +377,8 @@ fn refuses_students_on_two_sheets() {
 
 #[test]
 fn refuses_a_small_workbook_that_expands_past_the_limit() {
-    let workbook = build_workbook(&[&format!("{CLEAN}{}", "a".repeat(MAX_FILE_BYTES))]);
+    let workbook = build_workbook(&[&format!("{CLEAN}{}", "a".repeat(LIMITS.roster_bytes))]);
 
-    assert!(workbook.len() < MAX_FILE_BYTES / 100);
+    assert!(workbook.len() < LIMITS.roster_bytes / 100);
     assert_eq!(get_error(workbook), RosterFileError::TooLarge);
 }

@@ -5,10 +5,11 @@ use std::io::{self, Cursor, Read};
 use calamine::{Data, DataRef, Reader, SheetType, SheetVisible, Style, Xlsx};
 use zip::ZipArchive;
 
+use super::RosterFileError;
 use super::table::{Cells, Table, clean_cell};
-use super::{MAX_FILE_BYTES, RosterFileError};
+use crate::limits::LIMITS;
 
-/// A workbook's XML is several times the size of its text, which `MAX_FILE_BYTES` limits.
+/// A workbook's XML is several times the size of its text, which `LIMITS.roster_bytes` limits.
 const MAX_EXPANDED_BYTES: u64 = 128 * 1024 * 1024;
 
 const MAX_PADDED_DIGITS: usize = 255;
@@ -80,7 +81,7 @@ fn read_sheet(workbook: &mut Workbook, name: &str) -> Result<Table, RosterFileEr
         }
         let text = format_cell(cell.get_value(), reader.styles().get(style_id));
         text_bytes += text.len();
-        if text_bytes > MAX_FILE_BYTES {
+        if text_bytes > LIMITS.roster_bytes {
             return Err(RosterFileError::TooLarge);
         }
         cells.extend(clean_cell(&text).map(|text| (column as usize, text)));

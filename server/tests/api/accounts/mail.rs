@@ -66,6 +66,18 @@ async fn keeps_the_previous_code_when_a_resend_fails() {
 }
 
 #[actix_web::test]
+async fn accepts_a_mailed_code_when_the_write_after_the_mail_fails() {
+    let server = TestServer::start().await;
+    server
+        .database
+        .execute("ALTER TABLE email_codes ADD CHECK (code_hash IS NULL)");
+
+    let code = server.receive_code(EMAIL).await;
+
+    assert_eq!(server.verify_code(EMAIL, &code).await.status, 200);
+}
+
+#[actix_web::test]
 async fn reports_a_hanging_mail_server_to_every_waiting_request() {
     let server = TestServer::start().await;
     server.inbox.set_mode(InboxMode::Hang);

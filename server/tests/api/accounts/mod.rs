@@ -8,5 +8,6 @@ mod options;
 mod passkeys;
 pub mod photos;
 mod profile;
+mod removed_domains;
 mod roster;
 mod sessions;

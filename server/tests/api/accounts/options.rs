@@ -1,3 +1,4 @@
+use reqwest::Method;
 use serde_json::{Value, json};
 
 use crate::support::{Client, Response, TestServer, build_election_input};
@@ -210,4 +211,92 @@ async fn logs_each_change_to_an_option() {
         .map(|event| &event["detail"])
         .collect();
     assert_eq!(details, ["Cypress", "Cedar → Cypress", "Cedar"]);
+}
+
+/// Imports a roster of one student in the class of 2028 and in Alder, and returns her profile.
+async fn import_alder_roster(server: &TestServer, admin: &Client) -> Value {
+    let csv = "Email,Student ID,Class year,Hall\nana@example.edu,A11111,2028,alder\n";
+    admin
+        .upload(Method::PUT, "/admin/roster", csv.into())
+        .await
+        .expect_success();
+    let ana = server.create_account("ana@example.edu").await;
+    ana.get("/me").await.expect_success()
+}
+
+#[actix_web::test]
+async fn resolves_former_values_when_the_unchanged_roster_is_imported_again() {
+    let server = TestServer::start().await;
+    let admin = server.create_admin().await;
+    import_alder_roster(&server, &admin).await;
+    for (value, new_value) in [("Alder", "Aspen"), ("Aspen", "Ash"), ("2028", "2027")] {
+        rename_option(&admin, value, new_value)
+            .await
+            .expect_success();
+    }
+
+    let ana = import_alder_roster(&server, &admin).await;
+
+    assert_eq!(
+        json!([ana["residenceHall"], ana["classYear"]]),
+        json!(["Ash", 2027])
+    );
+    assert_eq!(find_option(&admin, "alder").await, None);
+}
+
+#[actix_web::test]
+async fn prefers_a_current_value_to_an_equal_former_one() {
+    let server = TestServer::start().await;
+    let admin = server.create_admin().await;
+    rename_option(&admin, "Alder", "Aspen")
+        .await
+        .expect_success();
+    add_option(&admin, "residenceHall", "Alder")
+        .await
+        .expect_success();
+
+    let ana = import_alder_roster(&server, &admin).await;
+
+    assert_eq!(ana["residenceHall"], "Alder");
+}
+
+#[actix_web::test]
+async fn resolves_the_known_filter_values_of_a_saved_draft() {
+    let server = TestServer::start().await;
+    let election = server.create_draft(json!({})).await;
+    rename_option(&election.officer, "Alder", "Aspen")
+        .await
+        .expect_success();
+
+    let eligibility = json!({ "halls": ["alder", "ASPEN", "birch", "willow"] });
+    let input = build_election_input(json!({ "eligibility": eligibility }));
+    let draft = election
+        .officer
+        .put(&election.path, input)
+        .await
+        .expect_success();
+
+    assert_eq!(
+        draft["eligibility"]["halls"],
+        json!(["Aspen", "Birch", "willow"])
+    );
+}
+
+#[actix_web::test]
+async fn resolves_a_former_value_in_the_eligibility_count() {
+    let server = TestServer::start().await;
+    let officer = server.create_officer().await;
+    server
+        .create_student_with(json!({ "residenceHall": "Alder" }))
+        .await;
+    rename_option(&officer, "Alder", "Aspen")
+        .await
+        .expect_success();
+
+    let count = officer
+        .post("/manage/eligibility-count", json!({ "halls": ["alder"] }))
+        .await
+        .expect_success();
+
+    assert_eq!(count["studentCount"], 1);
 }

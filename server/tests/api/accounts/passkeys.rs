@@ -1,5 +1,7 @@
+use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use hustings_server::cleanup::delete_expired_rows;
 use serde_json::json;
+use sha2::{Digest, Sha256};
 
 use crate::support::{Authenticator, Client, TestServer};
 
@@ -265,4 +267,43 @@ async fn associates_the_android_app_by_its_certificate() {
         "sha256_cert_fingerprints": [FINGERPRINT],
     });
     assert_eq!(response.json[0]["target"], expected);
+}
+
+/// A CBOR attestation object of the format `none`. Its public key is the generator of P-256.
+fn build_attestation_object(credential_id: &[u8]) -> Vec<u8> {
+    const FLAGS: u8 = 0x45; // User present, user verified, credential included.
+    const COSE_KEY: &str = "a5010203262001\
+        2158206b17d1f2e12c4247f8bce6e563a440f277037d812deb33a0f4a13945d898c296\
+        2258204fe342e2fe1a7f9b8ee7eb4a7c0f9e162bce33576b315ececbb6406837bf51f5";
+    let prefix_length = |bytes: &[u8]| [&(bytes.len() as u16).to_be_bytes(), bytes].concat();
+    let counter_and_aaguid = [0; 20];
+    let authenticator_data = [
+        Sha256::digest("vote.example.edu").as_slice(),
+        &[FLAGS],
+        &counter_and_aaguid,
+        &prefix_length(credential_id),
+        &hex::decode(COSE_KEY).unwrap(),
+    ]
+    .concat();
+    let header = b"\xa3\x63fmt\x64none\x67attStmt\xa0\x68authData\x59";
+    [header.to_vec(), prefix_length(&authenticator_data)].concat()
+}
+
+#[actix_web::test]
+async fn accepts_a_credential_id_of_up_to_1023_bytes() {
+    let server = TestServer::start().await;
+    let student = server.create_student().await;
+
+    for (length, expected_status) in [(1023, 201), (1024, 422)] {
+        let mut registration = Authenticator::new(ORIGIN)
+            .create_registration(&student)
+            .await;
+        registration["credential"]["response"]["attestationObject"] = BASE64_URL_SAFE_NO_PAD
+            .encode(build_attestation_object(&vec![7; length]))
+            .into();
+
+        let response = student.post("/me/passkeys", registration).await;
+
+        assert_eq!(response.status, expected_status, "{length}");
+    }
 }

@@ -161,3 +161,21 @@ async fn deletes_only_notifications_older_than_a_year() {
     assert_eq!(student.list_alert_titles().await, ["Election update"]);
     assert_eq!(get_first_page(&student).await["unreadCount"], 1);
 }
+
+#[actix_web::test]
+async fn counts_no_unread_notification_of_a_deleted_draft() {
+    let server = TestServer::start().await;
+    let student = server.create_student().await;
+    let election = server.create_scheduled_election(json!({})).await;
+    election.post_update("The date may change.").await;
+    election.perform("unpublish").await.expect_success();
+    assert_eq!(get_first_page(&student).await["unreadCount"], 1);
+
+    election
+        .officer
+        .delete(&election.path)
+        .await
+        .expect_success();
+
+    assert_eq!(get_first_page(&student).await["unreadCount"], 0);
+}

@@ -158,6 +158,7 @@ async fn database_refuses_changes_to_the_evidence() {
         "UPDATE final_results SET questions = '[]'",
         "UPDATE ballot_exports SET blt = ''",
         "UPDATE certifications SET digest = repeat('0', 64)",
+        "UPDATE certifications SET certified_at = now()",
         "DELETE FROM certifications",
         "UPDATE audit_events SET actor_id = NULL",
         "DELETE FROM audit_events",

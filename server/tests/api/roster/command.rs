@@ -57,3 +57,32 @@ async fn refuses_another_ballot_key_during_an_election() {
             .contains("BALLOT_KEY differs")
     );
 }
+
+#[actix_web::test]
+async fn refuses_another_ballot_key_while_a_closed_election_has_pending_ballots() {
+    let server = TestServer::start().await;
+    let student = server.create_student().await;
+    let election = server.create_open_election(json!({})).await;
+    election.vote(&student, &["A"]).await.expect_success();
+    server
+        .database
+        .execute("UPDATE elections SET status = 'closed'");
+
+    let output = run_import(&server, &[ANA], Some(&"33".repeat(32)));
+
+    let error = String::from_utf8(output.stderr).unwrap();
+    assert!(error.contains("BALLOT_KEY differs"), "{error}");
+}
+
+#[actix_web::test]
+async fn refuses_an_import_while_an_election_is_due_to_open() {
+    let server = TestServer::start().await;
+    let election = server.create_scheduled_election(json!({})).await;
+    server.move_time(&election, "starts_at", "-1 second");
+
+    let output = run_import(&server, &[ANA], None);
+
+    let error = String::from_utf8(output.stderr).unwrap();
+    assert!(error.contains("an election is due to open"), "{error}");
+    assert_eq!(server.database.count_rows("roster"), 0);
+}

@@ -1,6 +1,7 @@
 mod command;
 mod import;
 mod open_elections;
+mod separation;
 
 use reqwest::Method;
 use serde_json::Value;

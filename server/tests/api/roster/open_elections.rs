@@ -173,11 +173,11 @@ async fn treats_one_local_part_that_a_roster_lists_twice_as_two_students() {
 
 #[actix_web::test]
 async fn keeps_two_students_with_one_local_part_apart_when_the_voter_is_removed() {
-    let namesake = "ana@student.example.edu,C33333,Ana Costa,Birch";
-    let campus = Campus::start(&[ANA, namesake], json!({})).await;
+    let other_ana = "ana@student.example.edu,C33333,Ana Costa,Birch";
+    let campus = Campus::start(&[ANA, other_ana], json!({})).await;
     assert_eq!(campus.register_and_vote("ana@example.edu").await, 201);
 
-    import_rows(&campus.admin, &[namesake]).await;
+    import_rows(&campus.admin, &[other_ana]).await;
 
     assert_eq!(
         campus.register_and_vote("ana@student.example.edu").await,

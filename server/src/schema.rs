@@ -303,7 +303,7 @@ diesel::table! {
 }
 
 diesel::table! {
-    voter_keys (election_id, voter_key, user_id) {
+    voter_keys (election_id, user_id, voter_key) {
         election_id -> Uuid,
         voter_key -> Bytea,
         user_id -> Uuid,

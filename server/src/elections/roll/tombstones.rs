@@ -49,7 +49,7 @@ pub fn record_tombstones(
          SELECT election_id, user_id, voter_key, kind FROM tombstones k
          WHERE kind <> 'selfEnteredId'
             OR (election_id, coalesce({VOTER_ID_SQL}, user_id)) NOT IN (TABLE voters_at_limit)
-         ON CONFLICT (election_id, voter_key, user_id) DO UPDATE SET kind = excluded.kind",
+         ON CONFLICT (election_id, user_id, voter_key) DO UPDATE SET kind = excluded.kind",
     ))
     .bind::<Array<sql_types::Uuid>, _>(election_ids)
     .bind::<Array<sql_types::Uuid>, _>(voter_keys.user_ids)

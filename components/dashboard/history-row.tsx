@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { Pressable, View } from "react-native-css/components";
 
 import type { Schemas } from "@/api/types";
@@ -13,19 +14,24 @@ import { getWallClock } from "@/lib/time";
 
 const text = messages.dashboard;
 
+/** Below this width, measured in points at the default text size, the date goes above the title. */
+const MIN_WIDTH_FOR_ONE_ROW = 240;
+
 export function HistoryRow({ item }: Readonly<{ item: Schemas["HistoryItem"] }>): ReactElement {
   const { now, timeZone, formatDate } = useCampusTime();
   const date = getWallClock(item.votedAt, timeZone);
   const isThisYear = date.year() === getWallClock(now, timeZone).year();
   const receiptCode = formatReceiptCode(item.receiptCode);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
 
   return (
-    <View className="flex-row items-center pr-1">
+    <View className="flex-row items-center">
       <Pressable
         role="button"
         aria-label={text.historyItem(item.title, formatDate(item.votedAt), receiptCode)}
         onPress={() => router.push(`/elections/${item.electionId}`)}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
+        className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-3 pl-4 active:opacity-60"
       >
         <View className="min-w-11 items-center rounded-control bg-info-fill px-1.5 py-1">
           <Text weight="bold" color="info" isTabular>
@@ -35,7 +41,7 @@ export function HistoryRow({ item }: Readonly<{ item: Schemas["HistoryItem"] }>)
             {date.format("MMM")}
           </Text>
         </View>
-        <View className="flex-1">
+        <View className={isStacked ? "w-full" : "-mr-1.5 flex-1"}>
           <Text weight="semibold">{item.title}</Text>
           <View className="flex-row flex-wrap gap-x-2">
             <Text variant="caption" color="secondary" className="font-mono">

@@ -1,10 +1,13 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 
 import type { Candidate } from "@/api/types";
 import { Text } from "@/components/ui/text";
 import { Input } from "@/components/ui/text-field";
 import { filterCandidates } from "@/lib/ballot";
 import { messages } from "@/lib/i18n";
+
+/** Enough rows to fill a phone's screen. */
+const INITIAL_ROW_COUNT = 12;
 
 interface CandidateSearchProps {
   candidates: Candidate[];
@@ -20,6 +23,8 @@ export function CandidateSearch({
 }: Readonly<CandidateSearchProps>): ReactElement {
   const [searchText, setSearchText] = useState("");
   const matches = filterCandidates(candidates, searchText);
+  // The page opens with its first screen of rows, and React renders the rest in the background.
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   return (
     <>
@@ -36,7 +41,7 @@ export function CandidateSearch({
           enterKeyHint="search"
         />
       )}
-      {matches.map(renderCandidate)}
+      {matches.slice(0, rowLimit).map(renderCandidate)}
       {matches.length === 0 && (
         <Text color="secondary" className="py-6 text-center">
           {messages.common.noMatches}

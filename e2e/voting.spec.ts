@@ -314,6 +314,9 @@ test.describe("candidate order", () => {
       questions: [{ ...question, candidates: [reopen, ...question.candidates] }],
     });
 
-    expect((await getCandidateOrder(page)).at(-1)).toBe("Re-open nominations");
+    await getButton(page, "Vote").click();
+
+    const options = page.getByRole("radiogroup").getByRole("radio");
+    await expect(options.nth(question.candidates.length)).toHaveAccessibleName(reopen.name);
   });
 });

@@ -54,6 +54,28 @@ it("rejects with the code offline when a read times out", async () => {
   expect(await error).toMatchObject({ body: { code: "offline" } });
 });
 
+function respondWithBody(readText: () => Promise<string>) {
+  const response = Response.json({});
+  response.text = readText;
+  globalThis.fetch = async () => response;
+}
+
+it("rejects with the code offline when the body stalls after the headers", async () => {
+  jest.useFakeTimers();
+  respondWithBody(() => new Promise(() => {}));
+
+  const error = api.GET("/me").catch((reason) => reason);
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(await error).toMatchObject({ body: { code: "offline" } });
+});
+
+it("rejects with the code offline when the connection drops during the body", async () => {
+  respondWithBody(async () => failWithNetworkError());
+
+  await expect(api.GET("/me")).rejects.toMatchObject({ body: { code: "offline" } });
+});
+
 it("ends the session on a 401", async () => {
   mockApi({ "GET /me": respondUnauthorized });
 

@@ -12,21 +12,44 @@ export const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? "").replace(/\/$/, ""
 
 const READ_TIMEOUT_MS = 8_000;
 const WRITE_TIMEOUT_MS = 20_000;
+const BODY_TIMEOUT_MS = 20_000;
 
-/** Rejects with the code `offline` when no response arrives in time. */
+/** An abort is not enough: on Android, reading the body of an aborted response never settles. */
+function waitWithTimeout<Value>(promise: Promise<Value>, timeoutMs: number): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`Timeout after ${timeoutMs} ms.`)), timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Returns a copy of `response` whose whole body has arrived. */
+async function bufferResponse(response: Response): Promise<Response> {
+  const { status, headers } = response;
+  if (status === 204) return response;
+  // React Native's Response decodes bytes as Latin-1, so JSON is handed to it as text.
+  const isJson = headers.get("Content-Type")?.includes("json");
+  return new Response(await (isJson ? response.text() : response.arrayBuffer()), {
+    status,
+    headers,
+  });
+}
+
+/** Rejects with the code `offline` when the headers or the body do not arrive in time. */
 async function fetchWithTimeout(request: Request): Promise<Response> {
   const timeoutMs = request.method === "GET" ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    const response = await fetch(request, { signal: controller.signal });
+    const response = await waitWithTimeout(
+      fetch(request, { signal: controller.signal }),
+      timeoutMs,
+    );
+    const bufferedResponse = await waitWithTimeout(bufferResponse(response), BODY_TIMEOUT_MS);
     useConnectionStore.setState({ isServerReachable: true });
-    return response;
+    return bufferedResponse;
   } catch {
+    controller.abort();
     useConnectionStore.setState({ isServerReachable: false });
     throw new ApiError(0, { code: "offline", message: messages.common.offlineError });
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 export interface Sheet<Subject> {
-  /** Keeps its value after `close`, so that the content stays while the sheet slides away. */
+  /** Null until the first `open`. */
   subject: Subject | null;
   isOpen: boolean;
   /** As the `key` of a form in the sheet, this resets the form each time the sheet opens. */

@@ -95,6 +95,15 @@ describe("ranked choice", () => {
     expect(screen.getAllByLabelText(/^Rank /)).toHaveLength(3);
   });
 
+  it("attaches the scroll view that a drag scrolls", async () => {
+    const warn = jest.spyOn(console, "warn");
+    await openBallot([buildQuestion("ranked", NAMES)]);
+
+    await pressControl("Rank Amara");
+
+    expect(warn).not.toHaveBeenCalledWith(expect.stringContaining("animatedRef"));
+  });
+
   it("ranks 12 candidates by accessibility actions alone", async () => {
     const names = createNames(12);
     await openBallot([buildQuestion("ranked", names)]);

@@ -141,12 +141,12 @@ describe("after the launch", () => {
     expect(services.setScreenCaptureBlocked.mock.calls).toEqual([[true], [false]]);
   });
 
-  it("hides an open sheet while locked and shows it again afterwards", async () => {
+  it("dismisses an open sheet while locked and presents it again afterwards", async () => {
     await launchUnlockedApp("/profile");
     fireEvent.press(await screen.findByRole("button", { name: /Dark mode/ }));
     const answerPrompt = deferPrompt();
     await returnFromBackground(RELOCK_DELAY_MS);
-    expect(screen.queryByRole("radio", { name: "Dark" })).toBeNull();
+    expect(screen.queryByLabelText("Dark", { includeHiddenElements: true })).toBeNull();
 
     await answerPrompt("success");
 

@@ -1,8 +1,12 @@
 import "react-native-gesture-handler/jestSetup";
 
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 
 process.env.EXPO_PUBLIC_API_URL = "http://localhost:8080";
+
+// React Native's mock has no native tag, which Reanimated takes for a ref that was never attached.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 jest.mock("@notifee/react-native", () => jest.requireActual("@notifee/react-native/jest-mock"));
 
@@ -20,9 +24,12 @@ jest.mock(
 );
 
 // The sheet is a SwiftUI or Compose view, which renders nothing that a test can find.
-jest.mock("@expo/ui", () => ({
-  BottomSheet: (props: { isPresented: boolean; children: ReactNode }) =>
+jest.mock("@/components/ui/native-sheet", () => ({
+  NativeSheet: (props: { isPresented: boolean; children: ReactNode }) =>
     props.isPresented ? props.children : null,
+}));
+
+jest.mock("@expo/ui", () => ({
   RNHostView: (props: { children: ReactNode }) => props.children,
 }));
 

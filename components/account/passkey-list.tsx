@@ -13,9 +13,7 @@ const text = messages.account.passkeys;
 export function PasskeyList({ passkeys }: Readonly<{ passkeys: Passkey[] }>): ReactElement {
   const { formatDate } = useCampusTime();
   const removePasskey = useRemovePasskey();
-  // The selection outlives the sheet, whose text must not change while it slides away.
   const [selected, setSelected] = useState<Passkey>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function describePasskey({ createdAt, lastUsedAt }: Passkey): string {
     const usage = lastUsedAt ? text.lastUsedOn(formatDate(lastUsedAt)) : text.neverUsed;
@@ -25,14 +23,13 @@ export function PasskeyList({ passkeys }: Readonly<{ passkeys: Passkey[] }>): Re
   function askToRemove(passkey: Passkey): void {
     removePasskey.reset();
     setSelected(passkey);
-    setIsSheetOpen(true);
   }
 
   function removeSelected(): void {
     if (!selected) return;
     removePasskey.mutate(selected.id, {
       onSuccess: () => {
-        setIsSheetOpen(false);
+        setSelected(undefined);
         showToast(text.removed);
       },
     });
@@ -61,8 +58,8 @@ export function PasskeyList({ passkeys }: Readonly<{ passkeys: Passkey[] }>): Re
         ))}
       </RowGroup>
       <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        isOpen={selected !== undefined}
+        onClose={() => setSelected(undefined)}
         onConfirm={removeSelected}
         title={text.removeTitle}
         message={text.removeMessage(selected?.name ?? "")}

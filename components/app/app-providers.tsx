@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { queryClient } from "@/api/query-client";
+import { SheetHost } from "@/components/ui/sheet-host";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast";
 import { useActiveColorScheme, useColors } from "@/hooks/use-colors";
@@ -44,6 +45,7 @@ export function AppProviders({ children }: Readonly<{ children: ReactNode }>): R
                 {children}
               </SafeAreaView>
               <ToastHost />
+              <SheetHost />
             </ThemeScope>
           </ThemeProvider>
         </QueryClientProvider>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native-css/components";
 
 import type { Candidate } from "@/api/types";
@@ -40,20 +40,17 @@ export function StatementSheet({
   candidate,
   onClose,
   children,
-}: Readonly<StatementSheetProps>): ReactElement {
-  // The content stays while the sheet slides away.
-  const [shownCandidate, setShownCandidate] = useState(candidate);
-  if (candidate && candidate !== shownCandidate) setShownCandidate(candidate);
-
+}: Readonly<StatementSheetProps>): ReactElement | null {
+  if (!candidate) return null;
   return (
     <BottomSheet
-      isOpen={candidate !== null}
+      isOpen
       onClose={onClose}
-      title={shownCandidate?.name ?? ""}
-      leading={shownCandidate && <CandidateAvatar candidate={shownCandidate} size={56} />}
+      title={candidate.name}
+      leading={<CandidateAvatar candidate={candidate} size={56} />}
     >
       {children}
-      {shownCandidate && <CandidateStatement candidate={shownCandidate} />}
+      <CandidateStatement candidate={candidate} />
     </BottomSheet>
   );
 }

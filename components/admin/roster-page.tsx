@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native-css/components";
 
 import { useRosterStatus } from "@/api/admin";
@@ -19,6 +19,7 @@ import { SkeletonCards } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useCampusTime } from "@/hooks/use-campus-time";
 import { useRosterUpload } from "@/hooks/use-roster-upload";
+import { announceMessage } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
 import { RosterPreview } from "./roster-preview";
@@ -71,6 +72,8 @@ function RosterStatus({
 
 function Refusal({ fileName, error }: Readonly<{ fileName: string; error: Error }>): ReactElement {
   const problems = (error instanceof ApiError && error.body.problems) || [];
+  useEffect(() => announceMessage(getErrorMessage(error)), [error]);
+
   return (
     <>
       <Banner

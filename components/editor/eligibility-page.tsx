@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native-css/components";
 
@@ -16,6 +16,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useElectionEditor } from "@/hooks/use-election-editor";
 import { toEligibilityInput } from "@/lib/election-form";
+import { announceMessage } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 import { parseMemberList } from "@/lib/member-list";
 
@@ -36,12 +37,15 @@ interface MatchCountProps {
 
 function MatchCount({ count, isError }: Readonly<MatchCountProps>): ReactElement {
   const fallback = isError ? text.countUnavailable : text.counting;
+  const summary = count ? text.matchCount(count.studentCount) : fallback;
+  useEffect(() => announceMessage(summary), [summary]);
+
   return (
-    <View role="status" aria-live="polite" className="flex-row items-center gap-3 pb-1">
+    <View role="status" className="flex-row items-center gap-3 pb-1">
       <IconTile icon="people" tone={count?.studentCount === 0 ? "warning" : "success"} size={40} />
       <View className="flex-1">
         <Text weight="bold" isTabular>
-          {count ? text.matchCount(count.studentCount) : fallback}
+          {summary}
         </Text>
         {count && (
           <Text variant="caption" color="secondary">

@@ -61,7 +61,11 @@ export function List<Item>({
       ListFooterComponent={
         pagination?.isFetchingNextPage ? (
           <View className="pt-4">
-            <ActivityIndicator aria-label={messages.common.loading} color={colors.secondary} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel={messages.common.loading}
+              color={colors.secondary}
+            />
           </View>
         ) : footer ? (
           <View className="gap-3 pt-3">{footer}</View>

@@ -26,7 +26,6 @@ export function OfflineBanner({ updatedAt }: Readonly<OfflineBannerProps>): Reac
   return (
     <View
       role="status"
-      aria-live="polite"
       className="flex-row flex-wrap items-center gap-x-2 rounded-control bg-warning-fill px-3.5 py-2.5"
     >
       <Icon name="cloud-offline-outline" size={18} color="warning" />

@@ -158,7 +158,8 @@ export function SwitchRow({
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3">
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.label}
+        // Switch does not forward `aria-label` on a phone.
+        accessibilityLabel={contentProps.label}
         value={value}
         disabled={isDisabled}
         onValueChange={changeValue}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { Pressable, View } from "react-native-css/components";
 
 import { BAR_MAX_FONT_SCALE } from "@/constants/layout";
@@ -7,6 +8,9 @@ import { playHaptic } from "@/lib/feedback";
 import { formatNumber } from "@/lib/format";
 
 import { Text } from "./text";
+
+// iOS has no tab role, so VoiceOver would read a segment as plain text.
+const SEGMENT_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -28,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Pressable
             key={segment.value}
-            role="tab"
+            role={SEGMENT_ROLE}
             aria-selected={isSelected}
             onPress={() => {
               playHaptic("selection");

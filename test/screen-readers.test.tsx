@@ -7,9 +7,9 @@ import { renderApp } from "@/test";
 it("names a switch with the prop that the native view reads", async () => {
   renderApp("/account/notifications");
 
-  const [firstSwitch] = await screen.findAllByRole("switch");
+  const control = await screen.findByLabelText("New elections");
 
-  expect(firstSwitch.props.accessibilityLabel).toBe("New elections");
+  expect(control.props.accessibilityLabel).toBe("New elections");
 });
 
 it("gives a segment a role that the platform announces", async () => {

@@ -7,6 +7,8 @@ import { Text } from "./text";
 
 // As on a phone, the content stays on screen while a dismissed sheet slides away.
 jest.mock("./native-sheet", () => ({ NativeSheet: "NativeSheet" }));
+// The icon font would finish loading after a synchronous test has ended.
+jest.mock("./icon", () => ({ Icon: "Icon" }));
 
 function buildSheet(title: string, isOpen = true) {
   return (

@@ -2,11 +2,11 @@
 
 use actix_web::{get, web::Json};
 use serde_json::{Value, json};
-use utoipa_actix_web::service_config::ServiceConfig;
 
+use crate::http::Routes;
 use crate::state::SharedState;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(get_apple_association)
         .service(get_android_association);

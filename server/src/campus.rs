@@ -3,15 +3,15 @@
 use actix_web::{get, web::Json};
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::admin::domains::load_domains;
 use crate::db::get_database_time;
 use crate::error::ApiResult;
+use crate::http::Routes;
 use crate::limits::{LIMITS, Limits};
 use crate::state::SharedState;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(get_health).service(get_config);
 }
 

@@ -3,7 +3,6 @@ use actix_web::{HttpResponse, delete, get, post};
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::audit::{AuditAction, NewAuditEvent};
@@ -12,11 +11,12 @@ use crate::db::locks::{Lock, lock_exclusive};
 use crate::elections::current::run_due_transitions;
 use crate::elections::roll::record_tombstones;
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::schema::{allowed_domains, users};
 use crate::state::SharedState;
 use crate::users::email::EmailAddress;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(list_domains)
         .service(add_domain)

@@ -4,9 +4,9 @@ pub mod commands;
 pub mod domains;
 pub mod roles;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::Routes;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     roles::configure_routes(routes);
     domains::configure_routes(routes);
 }

@@ -5,13 +5,13 @@ use diesel::prelude::*;
 use diesel::sql_types::{Nullable, Text};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::Admin;
 use crate::db::locks::{Lock, lock_exclusive};
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::schema::users;
 use crate::state::SharedState;
 use crate::users::model::{Role, lock_user};
@@ -20,7 +20,7 @@ use crate::validation::FieldErrors;
 const MAX_SEARCH_LENGTH: usize = 254;
 const MAX_SEARCH_RESULT_COUNT: i64 = 50;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(search_users).service(change_role);
 }
 

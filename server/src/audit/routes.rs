@@ -6,7 +6,6 @@ use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::AuditAction;
@@ -14,13 +13,14 @@ use crate::auth::current_user::{Admin, CurrentUser};
 use crate::elections::access::require_manager;
 use crate::elections::current::run_with_election;
 use crate::error::ApiResult;
+use crate::http::Routes;
 use crate::pagination::{PAGE_QUERY_LIMIT, PageQuery, finish_page};
 use crate::schema::{audit_events, users};
 use crate::state::SharedState;
 
 const DELETED_USER_NAME: &str = "Deleted account";
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(list_campus_audit_events)
         .service(list_election_audit_events);

@@ -5,7 +5,6 @@ use actix_web::{HttpResponse, post};
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::admission::{admit_user, require_admission};
@@ -13,11 +12,12 @@ use super::code::{CODE_LIFETIME, CodeKey, CodePurpose, RESEND_COOLDOWN, consume_
 use super::current_user::CurrentUser;
 use super::session::{Session, delete_session, start_session};
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::state::SharedState;
 use crate::users::email::EmailAddress;
 use crate::users::model::load_user;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(request_sign_in_code)
         .service(verify_sign_in_code)

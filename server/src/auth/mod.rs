@@ -7,9 +7,9 @@ pub mod current_user;
 pub mod passkeys;
 pub mod session;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::Routes;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     code_routes::configure_routes(routes);
     passkeys::configure_routes(routes);
 }

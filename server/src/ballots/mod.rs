@@ -9,8 +9,8 @@ pub mod key_fingerprint;
 mod pending;
 pub mod shuffle;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::Routes;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(cast::cast_ballot);
 }

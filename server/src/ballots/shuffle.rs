@@ -2,7 +2,7 @@
 
 use diesel::dsl::now;
 use diesel::prelude::*;
-use rand::seq::SliceRandom;
+use rand::seq::{IndexedRandom, SliceRandom};
 use uuid::Uuid;
 
 use super::pending::decrypt_ballot;
@@ -38,19 +38,19 @@ pub fn shuffle_live_batch(
 ) -> ApiResult<()> {
     lock_exclusive(connection, Lock::Shuffle(id))?;
     let election = load_election(connection, id)?;
-    let pending = load_pending_ballots(connection, id)?;
-    if election.status != ElectionStatus::Open || pending.len() < LIVE_BATCH_THRESHOLD {
+    let pending_ids: Vec<i64> = pending_ballots::table
+        .filter(pending_ballots::election_id.eq(id))
+        .select(pending_ballots::id)
+        .load(connection)?;
+    if election.status != ElectionStatus::Open || pending_ids.len() < LIVE_BATCH_THRESHOLD {
         return Ok(());
     }
     let content = state.content_cache.load(connection, id, election.version)?;
-    let batch = shuffle_pending_ballots(
-        connection,
-        state,
-        id,
-        &content,
-        pending,
-        LIVE_RETAINED_COUNT,
-    )?;
+    let retained_ids: Vec<i64> = pending_ids
+        .sample(&mut rand::rng(), LIVE_RETAINED_COUNT)
+        .copied()
+        .collect();
+    let batch = shuffle_pending_ballots(connection, state, id, &content, &retained_ids)?;
     record_live_tally(connection, state, &election, &batch)?;
     notify_instances(connection, Channel::RoomChanged, id)?;
     Ok(())
@@ -68,8 +68,7 @@ pub fn count_closed_election(
         return Ok(());
     }
     let content = state.content_cache.load(connection, id, election.version)?;
-    let pending = load_pending_ballots(connection, id)?;
-    shuffle_pending_ballots(connection, state, id, &content, pending, 0)?;
+    shuffle_pending_ballots(connection, state, id, &content, &[])?;
     record_final_result(connection, state, &election)?;
     diesel::update(elections::table.find(id))
         .set(elections::counted_at.eq(now))
@@ -80,44 +79,24 @@ pub fn count_closed_election(
     Ok(())
 }
 
-/// A pending ballot's id and ciphertext.
-type PendingBallot = (i64, Vec<u8>);
-
-fn load_pending_ballots(
-    connection: &mut PgConnection,
-    election_id: Uuid,
-) -> QueryResult<Vec<PendingBallot>> {
-    pending_ballots::table
-        .filter(pending_ballots::election_id.eq(election_id))
-        .select((pending_ballots::id, pending_ballots::ciphertext))
-        .load(connection)
-}
-
-/// Moves all but a random `retained_count` of `pending`, and returns the choices of the moved ballots.
+/// Moves every pending ballot but `retained_ids`, and returns the choices of the moved ballots.
 fn shuffle_pending_ballots(
     connection: &mut PgConnection,
     state: &AppState,
     election_id: Uuid,
     content: &ElectionContent,
-    mut pending: Vec<PendingBallot>,
-    retained_count: usize,
+    retained_ids: &[i64],
 ) -> ApiResult<Vec<Vec<Uuid>>> {
-    pending.shuffle(&mut rand::rng());
-    pending.truncate(pending.len() - retained_count);
-
-    // Sorted, because a statement log would otherwise pair these ids with the inserted ballots.
-    let mut pending_ids: Vec<i64> = pending.iter().map(|(id, _)| *id).collect();
-    pending_ids.sort_unstable();
-    diesel::delete(pending_ballots::table)
+    let mut ciphertexts: Vec<Vec<u8>> = diesel::delete(pending_ballots::table)
         .filter(pending_ballots::election_id.eq(election_id))
-        .filter(pending_ballots::id.eq_any(pending_ids))
-        .execute(connection)?;
+        .filter(pending_ballots::id.ne_all(retained_ids))
+        .returning(pending_ballots::ciphertext)
+        .get_results(connection)?;
+    ciphertexts.shuffle(&mut rand::rng());
 
-    let batch = pending
+    let batch = ciphertexts
         .into_iter()
-        .map(|(_, ciphertext)| {
-            decrypt_ballot(&state.ballot_keys, election_id, content, &ciphertext)
-        })
+        .map(|ciphertext| decrypt_ballot(&state.ballot_keys, election_id, content, &ciphertext))
         .collect::<ApiResult<Vec<_>>>()?;
     let rows: Vec<_> = batch
         .iter()

@@ -1,6 +1,7 @@
 use std::sync::Arc;
 use std::time::{Duration, Instant};
 
+use diesel::connection::SimpleConnection;
 use diesel::prelude::*;
 use diesel::r2d2::{self, ConnectionManager, ManageConnection, Pool, R2D2Connection};
 use tokio::sync::Semaphore;
@@ -84,8 +85,13 @@ impl ManageConnection for Manager {
     type Error = r2d2::Error;
 
     fn connect(&self) -> Result<TimedConnection, r2d2::Error> {
+        let mut connection = self.0.connect()?;
+        // Compiling a query takes longer than any of this server's queries gains from it.
+        connection
+            .batch_execute("SET jit = off")
+            .map_err(r2d2::Error::QueryError)?;
         Ok(TimedConnection {
-            connection: self.0.connect()?,
+            connection,
             returned_at: Instant::now(),
         })
     }

@@ -12,6 +12,12 @@ use crate::db::Statement;
 use crate::error::ApiResult;
 use crate::state::{AppState, SharedState};
 
+/// The ids of the elections that are due to close or open.
+pub(super) const DUE_ELECTIONS_SQL: &str = "
+    SELECT id FROM elections WHERE status = 'open' AND ends_at <= now()
+    UNION ALL
+    SELECT id FROM elections WHERE status = 'scheduled' AND starts_at <= now()";
+
 /// A large election takes seconds to open or count. Requests wait for it at these mutexes, because
 /// waiting for its advisory lock would hold every pooled connection.
 #[derive(Default)]
@@ -94,12 +100,7 @@ pub(super) async fn find_due_elections(state: &SharedState) -> ApiResult<Vec<Uui
 }
 
 pub fn load_due_election_ids(connection: &mut PgConnection) -> QueryResult<Vec<Uuid>> {
-    let rows: Vec<ElectionId> = Statement::new(
-        "SELECT id FROM elections WHERE status = 'open' AND ends_at <= now()
-         UNION ALL
-         SELECT id FROM elections WHERE status = 'scheduled' AND starts_at <= now()",
-    )
-    .load(connection)?;
+    let rows: Vec<ElectionId> = Statement::new(DUE_ELECTIONS_SQL).load(connection)?;
     Ok(rows.into_iter().map(|row| row.id).collect())
 }
 

@@ -11,9 +11,9 @@ use super::candidate_order::sort_candidates_for_voter;
 use super::content::Question;
 use super::current::run_with_election;
 use super::model::{ElectionRecord, ElectionStatus, ElectionUpdate, PassThreshold};
-use super::summary::{ElectionSummary, load_summary_rows};
+use super::summary::{ElectionSummary, load_summary_row};
 use crate::auth::current_user::CurrentUser;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::schema::election_updates;
 use crate::state::{AppState, SharedState};
 
@@ -91,9 +91,7 @@ fn load_detail(
             sort_candidates_for_voter(question, &state.ballot_keys, salt, user.id);
         }
     }
-    let summary = load_summary_rows(connection, user.id, &[election.id])?
-        .pop()
-        .ok_or_else(ApiError::not_found)?;
+    let summary = load_summary_row(connection, user.id, election.id)?;
     let updates = election_updates::table
         .filter(election_updates::election_id.eq(election.id))
         .order(election_updates::posted_at.desc())

@@ -9,8 +9,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::current::run_due_transitions;
-use super::summary::{ElectionSummary, load_summary_rows};
+use super::current::{DUE_ELECTIONS_SQL, run_due_transitions};
+use super::summary::{ElectionSummary, SummaryRow, build_summary_sql};
 use super::voter::VOTER_JOINS_SQL;
 use crate::auth::current_user::{CurrentUser, Officer};
 use crate::db::Statement;
@@ -77,6 +77,23 @@ struct SortKey {
     id: Uuid,
 }
 
+#[derive(QueryableByName)]
+struct PageRow {
+    #[diesel(embed)]
+    summary: SummaryRow,
+    #[diesel(embed)]
+    sort_key: SortKey,
+}
+
+#[derive(QueryableByName)]
+struct CountsRow {
+    #[diesel(embed)]
+    counts: SegmentCounts,
+    /// Read with the counts, which saves the most frequent request a round trip.
+    #[diesel(sql_type = Bool)]
+    is_transition_due: bool,
+}
+
 /// Open elections by nearest end, upcoming ones by nearest start, closed ones by latest end.
 #[utoipa::path(params(SegmentQuery, PageQuery), responses((status = 200, body = ElectionPage)))]
 #[get("/elections")]
@@ -88,17 +105,28 @@ pub(super) async fn list_elections(
 ) -> ApiResult<Json<ElectionPage>> {
     let cursor = page.decode_cursor()?;
     let segment = filter.segment;
-    run_due_transitions(&state).await?;
-    let page = state.run_query(move |connection, _| {
-        let keys = load_segment_keys(connection, segment, cursor)?;
-        let (items, next_cursor) = load_page(connection, user.id, keys)?;
-        Ok(ElectionPage {
-            items,
-            next_cursor,
-            counts: count_segments(connection, user.id)?,
-        })
-    });
-    page.await.map(Json)
+    loop {
+        let page = state.run_query(move |connection, _| {
+            let CountsRow {
+                counts,
+                is_transition_due,
+            } = count_segments(connection, user.id)?;
+            if is_transition_due {
+                return Ok(None);
+            }
+            let rows = load_segment_rows(connection, user.id, segment, cursor)?;
+            let (items, next_cursor) = create_page(rows);
+            Ok(Some(ElectionPage {
+                items,
+                next_cursor,
+                counts,
+            }))
+        });
+        match page.await? {
+            Some(page) => return Ok(Json(page)),
+            None => run_due_transitions(&state).await?,
+        }
+    }
 }
 
 /// The caller's elections, or all for an administrator, with those that need attention first.
@@ -112,29 +140,35 @@ pub(super) async fn list_managed_elections(
     let cursor = page.decode_cursor()?;
     run_due_transitions(&state).await?;
     let page = state.run_query(move |connection, _| {
-        let keys = load_managed_keys(connection, &user, cursor)?;
-        let (items, next_cursor) = load_page(connection, user.id, keys)?;
+        let (items, next_cursor) = create_page(load_managed_rows(connection, &user, cursor)?);
         Ok(ManagedElectionPage { items, next_cursor })
     });
     page.await.map(Json)
 }
 
-fn load_page(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    mut keys: Vec<SortKey>,
-) -> QueryResult<(Vec<ElectionSummary>, Option<String>)> {
-    let next_cursor = finish_page(&mut keys, |key| *key);
-    let ids: Vec<Uuid> = keys.iter().map(|key| key.id).collect();
-    let rows = load_summary_rows(connection, user_id, &ids)?;
-    Ok((rows.into_iter().map(Into::into).collect(), next_cursor))
+fn create_page(mut rows: Vec<PageRow>) -> (Vec<ElectionSummary>, Option<String>) {
+    let next_cursor = finish_page(&mut rows, |row| row.sort_key);
+    (
+        rows.into_iter().map(|row| row.summary.into()).collect(),
+        next_cursor,
+    )
 }
 
-fn load_segment_keys(
+/// `source_sql` selects the columns of `elections`, with `rank` and `time`. The page is cut before it
+/// is joined to the caller's state.
+fn build_page_statement(source_sql: &str, order_sql: &str, user_id: Uuid) -> Statement<'static> {
+    let page_sql = format!("({source_sql} ORDER BY {order_sql} LIMIT {PAGE_QUERY_LIMIT})");
+    let summary_sql = build_summary_sql(&page_sql, ", rank, time");
+    Statement::new(format!("{summary_sql} ORDER BY {order_sql}"))
+        .bind::<sql_types::Uuid, _>(user_id)
+}
+
+fn load_segment_rows(
     connection: &mut PgConnection,
+    user_id: Uuid,
     segment: Option<Segment>,
     cursor: Option<SortKey>,
-) -> QueryResult<Vec<SortKey>> {
+) -> QueryResult<Vec<PageRow>> {
     // Each condition is written as in the partial index that serves it.
     let (condition, time, is_ascending) = match segment {
         Some(Segment::Open) => ("status = 'open'", "ends_at", true),
@@ -147,45 +181,48 @@ fn load_segment_keys(
     } else {
         ("DESC", "<", "infinity")
     };
-    Statement::new(format!(
-        "SELECT 0 AS rank, {time} AS time, id FROM elections
-         WHERE {condition} AND ({time}, id) {follows} (coalesce($1, '{first_time}'), $2)
-         ORDER BY {time} {direction}, id {direction} LIMIT {PAGE_QUERY_LIMIT}"
-    ))
+    let source_sql = format!(
+        "SELECT *, 0 AS rank, {time} AS time FROM elections
+         WHERE {condition} AND ({time}, id) {follows} (coalesce($2, '{first_time}'), $3)"
+    );
+    build_page_statement(
+        &source_sql,
+        &format!("time {direction}, id {direction}"),
+        user_id,
+    )
     .bind::<Nullable<Timestamptz>, _>(cursor.map(|key| key.time))
     .bind::<sql_types::Uuid, _>(cursor.map(|key| key.id).unwrap_or_default())
     .load(connection)
 }
 
-fn load_managed_keys(
+fn load_managed_rows(
     connection: &mut PgConnection,
     user: &CurrentUser,
     cursor: Option<SortKey>,
-) -> QueryResult<Vec<SortKey>> {
-    Statement::new(format!(
-        "SELECT * FROM (
-             SELECT array_position('{{certified,draft,scheduled,closed,open}}', status) AS rank,
-                    ends_at AS time, id
-             FROM elections
-             WHERE $1 OR id IN (SELECT election_id FROM election_officers WHERE user_id = $2)
-         ) keys
-         WHERE $3 IS NULL OR (rank, time, id) < ($3, $4, $5)
-         ORDER BY rank DESC, time DESC, id DESC LIMIT {PAGE_QUERY_LIMIT}"
-    ))
-    .bind::<Bool, _>(user.role == Role::Admin)
-    .bind::<sql_types::Uuid, _>(user.id)
-    .bind::<Nullable<Integer>, _>(cursor.map(|key| key.rank))
-    .bind::<Nullable<Timestamptz>, _>(cursor.map(|key| key.time))
-    .bind::<Nullable<sql_types::Uuid>, _>(cursor.map(|key| key.id))
-    .load(connection)
+) -> QueryResult<Vec<PageRow>> {
+    let source_sql = "
+        SELECT * FROM (
+            SELECT *, array_position('{certified,draft,scheduled,closed,open}', status) AS rank,
+                   ends_at AS time
+            FROM elections
+            WHERE $2 OR id IN (SELECT election_id FROM election_officers WHERE user_id = $1)
+        ) managed
+        WHERE $3 IS NULL OR (rank, time, id) < ($3, $4, $5)";
+    build_page_statement(source_sql, "rank DESC, time DESC, id DESC", user.id)
+        .bind::<Bool, _>(user.role == Role::Admin)
+        .bind::<Nullable<Integer>, _>(cursor.map(|key| key.rank))
+        .bind::<Nullable<Timestamptz>, _>(cursor.map(|key| key.time))
+        .bind::<Nullable<sql_types::Uuid>, _>(cursor.map(|key| key.id))
+        .load(connection)
 }
 
-fn count_segments(connection: &mut PgConnection, user_id: Uuid) -> QueryResult<SegmentCounts> {
+fn count_segments(connection: &mut PgConnection, user_id: Uuid) -> QueryResult<CountsRow> {
     Statement::new(format!(
         "SELECT count(*) AS open,
                 count(*) FILTER (WHERE r.is_eligible AND p.user_id IS NULL) AS awaiting_vote,
                 (SELECT count(*) FROM elections WHERE status = 'scheduled') AS upcoming,
-                (SELECT count(*) FROM elections WHERE status IN ('closed', 'certified')) AS closed
+                (SELECT count(*) FROM elections WHERE status IN ('closed', 'certified')) AS closed,
+                EXISTS ({DUE_ELECTIONS_SQL}) AS is_transition_due
          FROM elections e {VOTER_JOINS_SQL}
          WHERE e.status = 'open'"
     ))

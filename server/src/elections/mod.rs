@@ -21,9 +21,9 @@ mod transitions;
 pub mod turnout;
 pub mod voter;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::Routes;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(lists::list_elections)
         .service(lists::list_managed_elections)

@@ -2,7 +2,7 @@
 
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
-use diesel::sql_types::{self, Array, Bool, Integer, Nullable, Text, Timestamptz};
+use diesel::sql_types::{self, Bool, Integer, Nullable, Text, Timestamptz};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -80,25 +80,26 @@ impl From<SummaryRow> for ElectionSummary {
     }
 }
 
-/// Returns the rows in the order of `election_ids`.
-pub fn load_summary_rows(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    election_ids: &[Uuid],
-) -> QueryResult<Vec<SummaryRow>> {
-    Statement::new(format!(
+/// Selects the columns of [`SummaryRow`] for the user `$1`, and `extra_columns_sql`, for each election
+/// of `source_sql`, which is a table or a subquery with the columns of `elections`.
+pub fn build_summary_sql(source_sql: &str, extra_columns_sql: &str) -> String {
+    format!(
         "SELECT e.id, e.title, e.election_type, e.status, e.starts_at, e.ends_at,
                 e.results_visibility, e.question_count, p.receipt_code, t.*,
                 CASE WHEN e.opened_at IS NOT NULL THEN r.is_eligible IS TRUE ELSE EXISTS (
                     SELECT FROM users u WHERE u.id = $1 AND {IS_STUDENT_SQL} AND {MATCHES_FILTERS_SQL}
-                ) END AS is_eligible
-         FROM unnest($2) WITH ORDINALITY AS page (id, position)
-         JOIN elections e USING (id)
-         {VOTER_JOINS_SQL}
-         CROSS JOIN LATERAL ({TURNOUT_COUNTS_SQL}) t
-         ORDER BY page.position"
-    ))
-    .bind::<sql_types::Uuid, _>(user_id)
-    .bind::<Array<sql_types::Uuid>, _>(election_ids)
-    .load(connection)
+                ) END AS is_eligible {extra_columns_sql}
+         FROM {source_sql} e {VOTER_JOINS_SQL} CROSS JOIN LATERAL ({TURNOUT_COUNTS_SQL}) t"
+    )
+}
+
+pub fn load_summary_row(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    election_id: Uuid,
+) -> QueryResult<SummaryRow> {
+    Statement::new(build_summary_sql("elections", "") + " WHERE e.id = $2")
+        .bind::<sql_types::Uuid, _>(user_id)
+        .bind::<sql_types::Uuid, _>(election_id)
+        .get_result(connection)
 }

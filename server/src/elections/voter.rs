@@ -6,9 +6,16 @@ use utoipa::ToSchema;
 use super::model::ElectionStatus;
 
 /// Joins the elections `e` to the roll entry `r` and the participation `p` of the user `$1`.
+///
+/// `LIMIT` keeps each join a primary-key lookup. Without it, statistics from before an election can
+/// make the planner scan that election's roll.
 pub const VOTER_JOINS_SQL: &str = "
-    LEFT JOIN voter_roll r ON r.election_id = e.id AND r.user_id = $1
-    LEFT JOIN participations p ON p.election_id = e.id AND p.user_id = r.voter_id";
+    LEFT JOIN LATERAL (
+        SELECT * FROM voter_roll WHERE election_id = e.id AND user_id = $1 LIMIT 1
+    ) r ON true
+    LEFT JOIN LATERAL (
+        SELECT * FROM participations WHERE election_id = e.id AND user_id = r.voter_id LIMIT 1
+    ) p ON true";
 
 #[derive(Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

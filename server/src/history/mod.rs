@@ -6,7 +6,6 @@ use diesel::prelude::*;
 use diesel::sql_types::{self, Bool, Nullable, Text, Timestamptz};
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::auth::current_user::CurrentUser;
@@ -15,9 +14,10 @@ use crate::elections::current::run_due_transitions;
 use crate::elections::model::ElectionType;
 use crate::elections::turnout::{TURNOUT_COUNTS_SQL, Turnout, TurnoutCounts, compute_percent};
 use crate::error::ApiResult;
+use crate::http::Routes;
 use crate::state::SharedState;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(get_history);
 }
 

@@ -4,10 +4,12 @@ mod extractor_errors;
 mod large_json;
 mod openapi;
 mod request_log;
+mod routes;
 mod upload;
 
 pub use large_json::read_large_json;
 pub use openapi::export_openapi;
+pub use routes::Routes;
 pub use upload::{BinaryFile, FileUpload};
 
 use std::net::SocketAddr;
@@ -18,32 +20,12 @@ use actix_web::http::header;
 use actix_web::middleware::{Condition, DefaultHeaders, from_fn};
 use actix_web::{App, HttpResponse, HttpServer, web};
 use anyhow::Context;
-use utoipa_actix_web::AppExt;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::config::HttpUrl;
 use crate::error::ApiError;
 use crate::state::SharedState;
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
-
-fn configure_routes(routes: &mut ServiceConfig) {
-    crate::ballots::configure_routes(routes);
-    crate::campus::configure_routes(routes);
-    crate::elections::configure_routes(routes);
-    crate::results::configure_routes(routes);
-    crate::auth::configure_routes(routes);
-    crate::roster::configure_routes(routes);
-    crate::users::configure_routes(routes);
-    crate::profile_options::configure_routes(routes);
-    crate::admin::configure_routes(routes);
-    crate::audit::configure_routes(routes);
-    crate::photos::configure_routes(routes);
-    crate::app_association::configure_routes(routes);
-    crate::history::configure_routes(routes);
-    crate::notifications::configure_routes(routes);
-    crate::live::configure_routes(routes);
-}
 
 /// Binds `BIND_ADDRESS`. The returned server accepts connections once it is polled, and on SIGTERM
 /// finishes the requests in flight.
@@ -52,9 +34,7 @@ pub fn bind_server(state: SharedState) -> anyhow::Result<(Server, SocketAddr)> {
     let server = HttpServer::new(move || {
         let cors_origin = state.config.cors_origin.as_ref();
         App::new()
-            .into_utoipa_app()
-            .configure(configure_routes)
-            .into_app()
+            .configure(|config| routes::configure_routes(&mut Routes::Server(config)))
             .configure(extractor_errors::configure_extractors)
             .app_data(state.clone())
             .default_service(web::to(|| async {

@@ -4,6 +4,7 @@ use utoipa::openapi::security::{HttpAuthScheme, HttpBuilder, SecurityScheme};
 use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_actix_web::AppExt;
 
+use super::routes::{Routes, configure_routes};
 use crate::error::ErrorBody;
 use crate::live::{ClientMessage, ServerEvent};
 
@@ -20,7 +21,7 @@ pub fn export_openapi() -> serde_json::Result<String> {
     let (_, mut document) = App::new()
         .into_utoipa_app()
         .openapi(BaseDocument::openapi())
-        .configure(super::configure_routes)
+        .configure(|config| configure_routes(&mut Routes::Document(config)))
         .split_for_parts();
     document.info.license = None;
 

@@ -15,8 +15,8 @@ pub use channel::{Channel, notify_instances};
 pub use hub::Hub;
 pub use protocol::{ClientMessage, ServerEvent};
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::Routes;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(socket::open_socket);
 }

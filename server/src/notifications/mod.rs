@@ -12,12 +12,12 @@ mod settings;
 pub use send::{send_opening_alert, send_results_alert, send_update_alert};
 
 use diesel::prelude::*;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
+use crate::http::Routes;
 use crate::schema::{alerts, device_tokens, notifications};
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(inbox::list_notifications)
         .service(inbox::mark_all_notifications_read)

@@ -5,7 +5,6 @@ use diesel::prelude::*;
 use serde::Serialize;
 use tokio::sync::Semaphore;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::conversion::convert_photo;
@@ -13,7 +12,7 @@ use super::format_photo_url;
 use crate::audit::{AuditAction, NewAuditEvent};
 use crate::auth::current_user::{CurrentUser, Officer};
 use crate::error::{ApiError, ApiResult};
-use crate::http::{BinaryFile, FileUpload};
+use crate::http::{BinaryFile, FileUpload, Routes};
 use crate::limits::LIMITS;
 use crate::schema::photos;
 use crate::state::SharedState;
@@ -21,7 +20,7 @@ use crate::state::SharedState;
 /// A decoded photo takes up to 320 MB, so conversions run one at a time.
 static CONVERSION_SLOTS: Semaphore = Semaphore::const_new(1);
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(upload_photo).service(get_photo);
 }
 

@@ -3,7 +3,6 @@ use actix_web::{HttpResponse, delete, get, post, put};
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::model::{OptionKind, ProfileOption, load_options};
@@ -14,10 +13,11 @@ use crate::auth::current_user::{CurrentUser, Officer};
 use crate::db::is_unique_violation;
 use crate::db::locks::{Lock, lock_exclusive};
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::schema::profile_options;
 use crate::state::SharedState;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(list_profile_options)
         .service(add_profile_option)

@@ -2,7 +2,6 @@ use actix_web::http::header::ContentDisposition;
 use actix_web::web::{Json, Path};
 use actix_web::{HttpResponse, get};
 use diesel::prelude::*;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::final_result::format_blt_file_name;
@@ -13,10 +12,11 @@ use crate::elections::access::{require_manager, require_visible};
 use crate::elections::current::run_with_counted_election;
 use crate::elections::model::ElectionRecord;
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::schema::{ballot_exports, final_results, questions};
 use crate::state::SharedState;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(get_results)
         .service(get_turnout_breakdown)

@@ -4,7 +4,6 @@ use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::entry::RosterStudent;
 use super::file::parse_roster_file;
@@ -14,7 +13,7 @@ use crate::admin::domains::load_domains;
 use crate::auth::current_user::Admin;
 use crate::elections::current::run_due_transitions;
 use crate::error::{ApiError, ApiResult};
-use crate::http::FileUpload;
+use crate::http::{FileUpload, Routes};
 use crate::limits::{CLASS_YEARS, LIMITS};
 use crate::schema::{roster, users};
 use crate::state::SharedState;
@@ -23,7 +22,7 @@ use crate::users::model::ProfileField;
 use crate::users::student_id::StudentId;
 use crate::validation::FieldErrors;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(get_roster)
         .service(put_roster)

@@ -1,6 +1,5 @@
 use actix_web::web::Json;
 use actix_web::{HttpResponse, delete, get, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::deletion::delete_account;
 use super::model::{User, load_user};
@@ -8,9 +7,10 @@ use super::profile::{ProfileInput, save_profile};
 use crate::auth::current_user::CurrentUser;
 use crate::elections::current::run_due_transitions;
 use crate::error::ApiResult;
+use crate::http::Routes;
 use crate::state::SharedState;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes.service(get_me).service(update_me).service(delete_me);
 }
 

@@ -6,7 +6,6 @@ use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 use webauthn_rs::prelude::RegisterPublicKeyCredential;
 
@@ -14,6 +13,7 @@ use super::challenge::{PasskeyChallenge, consume_challenge, store_challenge};
 use super::create_rejection;
 use crate::auth::current_user::CurrentUser;
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::limits::LIMITS;
 use crate::schema::passkeys;
 use crate::state::SharedState;
@@ -24,7 +24,7 @@ const MAX_PASSKEY_COUNT: i64 = 20;
 /// WebAuthn's limit. webauthn-rs accepts 4,096 bytes, more than an index entry can hold.
 const MAX_CREDENTIAL_ID_BYTES: usize = 1023;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(start_passkey_registration)
         .service(finish_passkey_registration)

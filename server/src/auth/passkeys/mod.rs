@@ -7,11 +7,10 @@ mod sign_in;
 
 use std::fmt::Display;
 
-use utoipa_actix_web::service_config::ServiceConfig;
-
 use crate::error::ApiError;
+use crate::http::Routes;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     sign_in::configure_routes(routes);
     management::configure_routes(routes);
 }

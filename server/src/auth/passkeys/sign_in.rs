@@ -5,7 +5,6 @@ use diesel::prelude::*;
 use serde::Deserialize;
 use serde_json::Value;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 use webauthn_rs::prelude::{DiscoverableAuthentication, Passkey, PublicKeyCredential};
 
@@ -14,12 +13,13 @@ use super::create_rejection;
 use crate::auth::admission::require_admission;
 use crate::auth::session::{Session, start_session};
 use crate::error::{ApiError, ApiResult};
+use crate::http::Routes;
 use crate::schema::passkeys;
 use crate::state::{AppState, SharedState};
 use crate::users::email::EmailAddress;
 use crate::users::model::lock_user;
 
-pub fn configure_routes(routes: &mut ServiceConfig) {
+pub fn configure_routes(routes: &mut Routes) {
     routes
         .service(start_passkey_sign_in)
         .service(finish_passkey_sign_in);

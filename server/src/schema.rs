@@ -346,7 +346,6 @@ diesel::joinable!(questions -> elections (election_id));
 diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(turnout_shards -> elections (election_id));
 diesel::joinable!(voter_roll -> elections (election_id));
-diesel::joinable!(voter_roll -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     alerts,

@@ -3,7 +3,8 @@
 -- A row with is_eligible = false stops a later account from joining, and is erased at close.
 CREATE TABLE voter_roll (
     election_id uuid NOT NULL REFERENCES elections,
-    user_id uuid NOT NULL REFERENCES users,
+    -- No foreign key: users are never removed, and its check would double the time to write a roll.
+    user_id uuid NOT NULL,
     voter_id uuid NOT NULL,
     is_eligible boolean NOT NULL,
     class_year integer,

@@ -1,21 +1,26 @@
 //! Extractors for the signed-in user, with or without a required role.
 
+use std::future::{Ready, ready};
+
 use actix_web::dev::Payload;
 use actix_web::http::header;
 use actix_web::{FromRequest, HttpRequest};
-use diesel::Queryable;
+use diesel::{QueryableByName, sql_types};
 use futures_util::future::{FutureExt, LocalBoxFuture, TryFutureExt};
 use uuid::Uuid;
 
-use super::session::authenticate_token;
+use super::session::SignedToken;
 use crate::error::{ApiError, ApiResult};
 use crate::state::SharedState;
 use crate::users::model::Role;
 
-#[derive(Clone, Copy, Queryable)]
+#[derive(Clone, Copy, QueryableByName)]
 pub struct CurrentUser {
+    #[diesel(sql_type = sql_types::Uuid)]
     pub id: Uuid,
+    #[diesel(sql_type = sql_types::Uuid)]
     pub session_id: Uuid,
+    #[diesel(sql_type = sql_types::Text)]
     pub role: Role,
 }
 
@@ -24,20 +29,38 @@ pub struct Officer(pub CurrentUser);
 
 pub struct Admin(pub CurrentUser);
 
-async fn authorize_request(request: HttpRequest, minimum_role: Role) -> ApiResult<CurrentUser> {
-    let state = request
-        .app_data::<SharedState>()
-        .ok_or_else(|| ApiError::internal("SharedState is missing from app_data"))?;
+fn get_state(request: &HttpRequest) -> ApiResult<&SharedState> {
+    request
+        .app_data()
+        .ok_or_else(|| ApiError::internal("SharedState is missing from app_data"))
+}
+
+fn parse_bearer_token(request: &HttpRequest) -> ApiResult<SignedToken> {
     let token = request
         .headers()
         .get(header::AUTHORIZATION)
         .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
         .ok_or_else(ApiError::unauthorized)?;
-    let user = authenticate_token(state, token).await?;
+    SignedToken::parse(&get_state(request)?.session_keys, token)
+}
+
+async fn authorize_request(request: HttpRequest, minimum_role: Role) -> ApiResult<CurrentUser> {
+    let user = parse_bearer_token(&request)?
+        .authenticate(get_state(&request)?)
+        .await?;
     if user.role < minimum_role {
         return Err(ApiError::forbidden());
     }
     Ok(user)
+}
+
+impl FromRequest for SignedToken {
+    type Error = ApiError;
+    type Future = Ready<ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        ready(parse_bearer_token(request))
+    }
 }
 
 impl FromRequest for CurrentUser {

@@ -2,6 +2,7 @@
 
 use chrono::{TimeDelta, Utc};
 use diesel::prelude::*;
+use diesel::sql_types::{self, Integer};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -9,9 +10,11 @@ use uuid::Uuid;
 
 use super::current_user::CurrentUser;
 use crate::config::SecretKey;
+use crate::db::Statement;
+use crate::db::locks::Lock;
 use crate::error::{ApiError, ApiResult};
 use crate::keys::derive_key;
-use crate::schema::{sessions, users};
+use crate::schema::sessions;
 use crate::state::SharedState;
 use crate::users::model::{User, load_user};
 
@@ -80,22 +83,65 @@ pub fn start_session(
     })
 }
 
-pub async fn authenticate_token(state: &SharedState, token: &str) -> ApiResult<CurrentUser> {
-    let keys = &state.session_keys;
-    let claims = jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
-        .map_err(|_| ApiError::unauthorized())?
-        .claims;
-    state
-        .run_query(move |connection, _| {
-            sessions::table
-                .inner_join(users::table)
-                .filter(sessions::id.eq(claims.sid))
-                .filter(sessions::expires_at.gt(diesel::dsl::now))
-                .select((users::id, sessions::id, users::role))
-                .get_result(connection)
-                .optional()?
-                .ok_or_else(ApiError::unauthorized)
+/// A token whose signature is valid. Its session may have ended, so it identifies no user until it is
+/// authenticated.
+#[derive(Clone, Copy)]
+pub struct SignedToken {
+    session_id: Uuid,
+}
+
+impl SignedToken {
+    pub fn parse(keys: &SessionKeys, token: &str) -> ApiResult<Self> {
+        let data = jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
+            .map_err(|_| ApiError::unauthorized())?;
+        Ok(Self {
+            session_id: data.claims.sid,
         })
+    }
+
+    pub async fn authenticate(self, state: &SharedState) -> ApiResult<CurrentUser> {
+        state
+            .run_query(move |connection, _| load_current_user(connection, self.build_statement("")))
+            .await
+    }
+
+    /// Takes `lock` shared in the same statement, which saves a ballot one round trip.
+    pub fn authenticate_and_lock(
+        self,
+        connection: &mut PgConnection,
+        lock: Lock,
+    ) -> ApiResult<CurrentUser> {
+        let (class, object) = lock.get_keys();
+        let statement = self
+            .build_statement(", pg_advisory_xact_lock_shared($2, $3)")
+            .bind::<Integer, _>(class)
+            .bind::<Integer, _>(object);
+        load_current_user(connection, statement)
+    }
+
+    fn build_statement(self, extra_columns_sql: &str) -> Statement<'static> {
+        Statement::new(format!(
+            "SELECT u.id, s.id AS session_id, u.role {extra_columns_sql}
+             FROM sessions s JOIN users u ON u.id = s.user_id
+             WHERE s.id = $1 AND s.expires_at > now()"
+        ))
+        .bind::<sql_types::Uuid, _>(self.session_id)
+    }
+}
+
+fn load_current_user(
+    connection: &mut PgConnection,
+    statement: Statement,
+) -> ApiResult<CurrentUser> {
+    statement
+        .get_result(connection)
+        .optional()?
+        .ok_or_else(ApiError::unauthorized)
+}
+
+pub async fn authenticate_token(state: &SharedState, token: &str) -> ApiResult<CurrentUser> {
+    SignedToken::parse(&state.session_keys, token)?
+        .authenticate(state)
         .await
 }
 

@@ -1,18 +1,19 @@
+use std::sync::Arc;
+
 use actix_web::http::StatusCode;
 use actix_web::web::{Json, Path};
 use actix_web::{HttpResponse, post};
 use diesel::prelude::*;
 use diesel::sql_types::{self, Bool, Bytea, Integer, Nullable, Text};
 use serde::{Deserialize, Serialize};
-use std::sync::Arc;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::answers::{Answer, validate_answers};
 use super::pending::encrypt_ballot;
-use crate::auth::current_user::CurrentUser;
+use crate::auth::session::SignedToken;
 use crate::db::Statement;
-use crate::db::locks::{Lock, lock_shared};
+use crate::db::locks::Lock;
 use crate::elections::current::run_transitions;
 use crate::elections::model::ElectionStatus;
 use crate::elections::turnout::SHARD_SQL;
@@ -67,7 +68,7 @@ struct VoterStatus {
 #[post("/elections/{id}/ballot")]
 pub(super) async fn cast_ballot(
     state: SharedState,
-    user: CurrentUser,
+    token: SignedToken,
     id: Path<Uuid>,
     input: Json<BallotInput>,
 ) -> ApiResult<HttpResponse> {
@@ -76,7 +77,7 @@ pub(super) async fn cast_ballot(
     loop {
         let answers = Arc::clone(&answers);
         let attempt = state.run_transaction(move |connection, state| {
-            store_ballot(connection, state, election_id, user.id, &answers)
+            store_ballot(connection, state, election_id, token, &answers)
         });
         match attempt.await? {
             Attempt::Stored(receipt) => {
@@ -93,12 +94,14 @@ fn store_ballot(
     connection: &mut PgConnection,
     state: &AppState,
     election_id: Uuid,
-    user_id: Uuid,
+    token: SignedToken,
     answers: &[Answer],
 ) -> ApiResult<Attempt> {
     // Closing waits for this lock. The status is read in a later statement, whose snapshot includes
     // any close that this one waited for.
-    lock_shared(connection, Lock::Election(election_id))?;
+    let user_id = token
+        .authenticate_and_lock(connection, Lock::Election(election_id))?
+        .id;
     let voter = load_voter_status(connection, election_id, user_id)?;
     if voter.is_transition_due {
         return Ok(Attempt::TransitionDue);

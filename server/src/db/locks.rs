@@ -32,7 +32,8 @@ impl Lock {
         ]))
     }
 
-    fn get_keys(self) -> (i32, i32) {
+    /// The arguments of PostgreSQL's advisory lock functions.
+    pub fn get_keys(self) -> (i32, i32) {
         // Two elections whose ids share these 32 random bits only wait for each other.
         let get_id_bits = |id: Uuid| id.as_fields().0.cast_signed();
         match self {

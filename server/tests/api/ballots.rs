@@ -159,6 +159,21 @@ async fn accepts_ballot_after_starts_at_while_the_scheduler_is_stopped() {
 }
 
 #[actix_web::test]
+async fn rejects_ballot_with_the_token_of_an_ended_session() {
+    let server = TestServer::start().await;
+    let student = server.create_student().await;
+    let election = server.create_open_election(json!({})).await;
+    student
+        .post("/auth/sign-out", json!({}))
+        .await
+        .expect_success();
+
+    let response = election.vote(&student, &["A"]).await;
+
+    assert_eq!(response.get_error(), (401, "unauthorized"));
+}
+
+#[actix_web::test]
 async fn rejects_ballot_before_starts_at() {
     let server = TestServer::start().await;
     let student = server.create_student().await;

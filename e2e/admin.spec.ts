@@ -69,6 +69,17 @@ test("an address on an added domain can sign in", async ({ campus, phone, page }
   await expect(page.getByRole("heading", { name: "Set up your profile" })).toBeVisible();
 });
 
+test("going back asks before it discards a typed domain", async ({ campus, phone, page }) => {
+  await phone.open({ account: await campus.createAdmin(), path: "/admin" });
+  await pressRow(page, "E-mail domains");
+  await getTextbox(page, "New domain").fill("law.example.edu");
+
+  await getButton(page, "Back").click();
+  await getButton(page, "Keep editing").click();
+
+  await expect(getTextbox(page, "New domain")).toHaveValue("law.example.edu");
+});
+
 test("a removed domain shows in the activity log, and the last one stays", async ({
   campus,
   phone,

@@ -22,7 +22,7 @@ export function ElectionFacts({ election }: Readonly<{ election: Election }>): R
         <Row
           icon="receipt-outline"
           label={text.yourReceipt}
-          value={formatReceiptCode(receiptCode)}
+          description={formatReceiptCode(receiptCode)}
           onPress={() => router.push(`/elections/${id}/receipt`)}
         />
       ) : null}

@@ -7,8 +7,10 @@ import { z } from "zod";
 
 import { getErrorMessage } from "@/api/errors";
 import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Field } from "@/components/ui/field";
 import { Input } from "@/components/ui/text-field";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { playHaptic } from "@/lib/feedback";
 import { messages } from "@/lib/i18n";
 
@@ -37,6 +39,7 @@ export function AddForm({
     fieldState: { error },
     formState: { isSubmitting },
   } = useController({ control, name: "value" });
+  const discardGuard = useDiscardGuard(value.trim() !== "");
 
   async function addValue(values: { value: string }): Promise<void> {
     try {
@@ -71,6 +74,7 @@ export function AddForm({
         </View>
         <Button label={messages.manage.add} isLoading={isSubmitting} onPress={submitValue} />
       </View>
+      <ConfirmSheet {...discardGuard.sheetProps} />
     </Field>
   );
 }

@@ -1,30 +1,9 @@
 use serde_json::{Value, json};
 
-use super::{ANA, BEN, import_rows};
-use crate::support::{Client, TestElection, TestServer};
-
-struct Campus {
-    server: TestServer,
-    admin: Client,
-    election: TestElection,
-}
+use super::{ANA, BEN, Campus, import_rows};
+use crate::support::{Client, TestServer};
 
 impl Campus {
-    /// Imports `rows`, and then opens an election for `eligibility`.
-    async fn start(rows: &[&str], eligibility: Value) -> Self {
-        let server = TestServer::start().await;
-        let admin = server.create_admin().await;
-        import_rows(&admin, rows).await;
-        let election = server
-            .create_open_election(json!({ "eligibility": eligibility }))
-            .await;
-        Self {
-            server,
-            admin,
-            election,
-        }
-    }
-
     async fn register(&self, email: &str) -> Client {
         self.server
             .create_student_with(json!({ "email": email }))

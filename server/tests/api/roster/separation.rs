@@ -2,37 +2,13 @@
 
 use serde_json::{Value, json};
 
-use super::{ANA, import_rows};
-use crate::support::{Client, TestElection, TestServer};
+use super::{ANA, Campus, import_rows};
 
 const SILVA_EMAIL: &str = "ana@example.edu";
 const COSTA_EMAIL: &str = "ana@student.example.edu";
 const COSTA: &str = "ana@student.example.edu,C33333,Ana Costa,Birch";
 
-struct Campus {
-    server: TestServer,
-    admin: Client,
-    election: TestElection,
-}
-
 impl Campus {
-    /// Imports `rows` unless they are empty, and then opens an election for `eligibility`.
-    async fn start(rows: &[&str], eligibility: Value) -> Self {
-        let server = TestServer::start().await;
-        let admin = server.create_admin().await;
-        if !rows.is_empty() {
-            import_rows(&admin, rows).await;
-        }
-        let election = server
-            .create_open_election(json!({ "eligibility": eligibility }))
-            .await;
-        Self {
-            server,
-            admin,
-            election,
-        }
-    }
-
     async fn vote(&self, email: &str) -> u16 {
         let student = self.server.create_account(email).await;
         self.election.vote(&student, &["A"]).await.status
